@@ -1,0 +1,19 @@
+from collections.abc import Mapping
+from typing import IO, Any
+
+from rest_framework import parsers
+from rest_framework.exceptions import ParseError
+
+
+class JSONParser(parsers.JSONParser):
+    def parse(
+        self,
+        stream: IO[Any],
+        media_type: str | None = None,
+        parser_context: Mapping[str, Any] | None = None,
+    ) -> dict[str, Any]:
+        try:
+            # JSON is always UTF-8 (RFC 8259); the request's charset could name any Python codec.
+            return super().parse(stream, media_type, {"encoding": "utf-8"})
+        except RecursionError as error:
+            raise ParseError("The JSON body is nested too deeply.") from error
