@@ -2,6 +2,8 @@ import type { components } from '../generated/apiSchema';
 
 type Schemas = components['schemas'];
 
+export type AuthenticationCredential = Schemas['AuthenticationCredentialRequest'];
+export type AuthenticationOptions = Schemas['AuthenticationOptions'];
 export type CountryCode = Schemas['CountryCode'];
 export type DebrisCount = Schemas['DebrisCount'];
 export type Environment = Schemas['Environment'];
@@ -14,6 +16,8 @@ export type Material = Schemas['Material'];
 export type Passkey = Schemas['Passkey'];
 export type Position = Schemas['Position'];
 export type Profile = Schemas['Profile'];
+export type RegistrationCredential = Schemas['RegistrationCredentialRequest'];
+export type RegistrationOptions = Schemas['RegistrationOptions'];
 export type SignIn = Schemas['SignIn'];
 export type Survey = Schemas['Survey'];
 export type SurveyChanges = Schemas['SurveyChanges'];

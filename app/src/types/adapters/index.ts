@@ -2,6 +2,7 @@ import type { ComponentType, ReactNode } from 'react';
 import type { MapAssets } from './mapAssets';
 import type { ImageDecoder, ImagePicker, Sharing, ViewCapture } from './media';
 import type { Connectivity, FileUploader } from './network';
+import type { Passkeys } from './passkeys';
 import type { FileStore, KeyValueStore, SecureStore } from './storage';
 import type {
   AppLifecycle,
@@ -24,6 +25,7 @@ export interface Adapters {
   system: DeviceSystem;
   haptics: Haptics;
   location: LocationSource;
+  passkeys: Passkeys;
   imagePicker: ImagePicker;
   imageDecoder: ImageDecoder;
   viewCapture: ViewCapture;
