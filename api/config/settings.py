@@ -3,10 +3,11 @@
 from datetime import timedelta
 from typing import Any
 
-import environ
 from celery.schedules import crontab
 
-env = environ.Env()
+from config.environment import load_environment
+
+env = load_environment()
 
 # Django
 
@@ -124,8 +125,8 @@ CELERY_BEAT_SCHEDULE = {
         "task": "users.tasks.purge_expired_credentials",
         "schedule": crontab(minute=10),
     },
-    "purge-orphaned-files": {
-        "task": "surveys.tasks.purge_orphaned_files",
+    "purge-orphaned-photo-files": {
+        "task": "surveys.tasks.purge_orphaned_photo_files",
         "schedule": crontab(hour=3, minute=40),
     },
 }
@@ -156,11 +157,22 @@ SPECTACULAR_SETTINGS = {
     "COMPONENT_SPLIT_REQUEST": True,
     "CAMELIZE_NAMES": True,
     "GET_LIB_DOC_EXCLUDES": "core.schema.get_undocumented_classes",
+    "POSTPROCESSING_HOOKS": [
+        "drf_spectacular.hooks.postprocess_schema_enums",
+        "impact.schema.add_components",
+    ],
     "ENUM_SUFFIX": "",
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
         "ErrorType": "core.serializers.ERROR_TYPES",
         "Units": "users.models.Units",
+        "ItemTypeId": "catalog.item_types.ITEM_TYPE_IDS",
+        "TaxonGroup": "catalog.models.TaxonGroup",
+        "CountryCode": "surveys.choices.COUNTRY_CODES",
+        "Environment": "surveys.choices.Environment",
+        "GeometryType": "surveys.choices.GeometryType",
+        "WildlifeStatus": "surveys.choices.WildlifeStatus",
+        "WildlifeOutcome": "surveys.choices.WildlifeOutcome",
     },
 }
 

@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from datetime import UTC, datetime
 from typing import TypeVar
 
 from rest_framework_simplejwt.exceptions import TokenError
@@ -30,6 +31,10 @@ def decode_token(token_class: type[TokenT], encoded_token: str) -> TokenT:
         return token_class(encoded_token)  # type: ignore[arg-type]
     except (TokenError, UnicodeEncodeError) as error:
         raise InvalidToken from error
+
+
+def get_access_token_expiry(access_token: str) -> datetime:
+    return datetime.fromtimestamp(decode_token(AccessToken, access_token)["exp"], UTC)
 
 
 def _sign_access_token(session: Session) -> str:
