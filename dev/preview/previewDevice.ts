@@ -1,0 +1,24 @@
+const STORAGE_KEY = 'previewDevice';
+
+/** Device conditions that the preview simulates. */
+export interface PreviewDevice {
+  fontScale: number;
+  isCameraDenied: boolean;
+  isLibraryDenied: boolean;
+  isStorageFull: boolean;
+}
+
+const DEFAULT_DEVICE: PreviewDevice = {
+  fontScale: 1,
+  isCameraDenied: false,
+  isLibraryDenied: false,
+  isStorageFull: false,
+};
+
+export function readPreviewDevice(): PreviewDevice {
+  return { ...DEFAULT_DEVICE, ...JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') };
+}
+
+export function updatePreviewDevice(changes: Partial<PreviewDevice>): void {
+  localStorage.setItem(STORAGE_KEY, JSON.stringify({ ...readPreviewDevice(), ...changes }));
+}
