@@ -125,8 +125,8 @@ CELERY_BEAT_SCHEDULE = {
         "task": "users.tasks.purge_expired_credentials",
         "schedule": crontab(minute=10),
     },
-    "purge-orphaned-photo-files": {
-        "task": "surveys.tasks.purge_orphaned_photo_files",
+    "purge-orphaned-files": {
+        "task": "surveys.tasks.purge_orphaned_files",
         "schedule": crontab(hour=3, minute=40),
     },
 }

@@ -1,0 +1,5 @@
+from django.urls import path
+
+from impact.views import ImpactView
+
+urlpatterns = [path("impact", ImpactView.as_view())]
