@@ -1659,10 +1659,13 @@ components:
           type: integer
         hasMore:
           type: boolean
+        profile:
+          $ref: '#/components/schemas/Profile'
       required:
       - deletedIds
       - hasMore
       - nextCursor
+      - profile
       - surveys
     SurveyRequest:
       type: object

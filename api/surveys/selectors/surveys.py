@@ -15,6 +15,7 @@ PAGE_SIZE = 100
 
 @dataclass(frozen=True)
 class SurveyChanges:
+    owner: User
     surveys: list[Survey]
     deleted_ids: list[UUID]
     next_cursor: int
@@ -23,7 +24,7 @@ class SurveyChanges:
 
 def list_survey_changes(*, owner: User, cursor: int) -> SurveyChanges:
     if cursor == owner.change_counter:
-        return SurveyChanges(surveys=[], deleted_ids=[], next_cursor=cursor, has_more=False)
+        return SurveyChanges(owner, surveys=[], deleted_ids=[], next_cursor=cursor, has_more=False)
     # The lock keeps a survey and its rows at one revision across the page's queries.
     with transaction.atomic():
         return _read_changes_page(lock_user(owner.id), cursor)
@@ -59,6 +60,7 @@ def _read_changes_page(owner: User, cursor: int) -> SurveyChanges:
     page_surveys = [change for change in page if isinstance(change, Survey)]
     prefetch_survey_rows(page_surveys)
     return SurveyChanges(
+        owner,
         surveys=page_surveys,
         deleted_ids=[change.survey_id for change in page if isinstance(change, Tombstone)],
         next_cursor=_get_change_number(page[-1]) if has_more else owner.change_counter,

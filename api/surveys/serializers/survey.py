@@ -14,6 +14,7 @@ from core.serializers import CamelCaseSerializer
 from surveys import choices, limits
 from surveys.serializers.fields import BoundedListField, TimestampField, WallClockTimeField
 from surveys.validation.survey import validate_survey
+from users.serializers.profiles import ProfileSerializer
 
 MAX_INT32 = 2**31 - 1
 
@@ -110,3 +111,5 @@ class SurveyChangesSerializer(CamelCaseSerializer):
     deleted_ids = serializers.ListField(child=serializers.UUIDField())
     next_cursor = serializers.IntegerField()
     has_more = serializers.BooleanField()
+    # Lets one request bring a device all of the account's changes.
+    profile = ProfileSerializer(source="owner")
