@@ -14,6 +14,7 @@ export type ItemTypeId = Schemas['ItemTypeId'];
 export type LiveEvent = Schemas['LiveEvent'];
 export type Material = Schemas['Material'];
 export type Passkey = Schemas['Passkey'];
+export type PhotoUpload = Schemas['PhotoUpload'];
 export type Position = Schemas['Position'];
 export type Profile = Schemas['Profile'];
 export type RegistrationCredential = Schemas['RegistrationCredentialRequest'];

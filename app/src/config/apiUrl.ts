@@ -1,0 +1,9 @@
+function readApiUrl(): string {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) {
+    throw new Error('EXPO_PUBLIC_API_URL was not set when the app was bundled');
+  }
+  return apiUrl.replace(/\/+$/, '');
+}
+
+export const API_URL = readApiUrl();

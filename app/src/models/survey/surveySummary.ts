@@ -1,0 +1,36 @@
+import itemTypes from '../../generated/itemTypes.json';
+import type { Material, SurveyRequest } from '../../types/api';
+
+type CountedSurvey = Pick<SurveyRequest, 'debrisCounts'>;
+
+const MATERIAL_BY_ITEM_TYPE_ID = new Map(itemTypes.map(({ id, material }) => [id, material]));
+
+export function countItems(survey: CountedSurvey): number {
+  return survey.debrisCounts.reduce((total, { count }) => total + count, 0);
+}
+
+export function countItemsByMaterial(survey: CountedSurvey): Record<Material, number> {
+  const countMaterial = (material: Material): number =>
+    countItems({
+      debrisCounts: survey.debrisCounts.filter(
+        ({ itemTypeId }) => MATERIAL_BY_ITEM_TYPE_ID.get(itemTypeId) === material,
+      ),
+    });
+  return {
+    plastic: countMaterial('plastic'),
+    metal: countMaterial('metal'),
+    glass: countMaterial('glass'),
+    rubber: countMaterial('rubber'),
+    cloth: countMaterial('cloth'),
+    paper: countMaterial('paper'),
+    wood: countMaterial('wood'),
+    fishing_gear: countMaterial('fishing_gear'),
+    other: countMaterial('other'),
+  };
+}
+
+export function calculateItemsPer100M2(
+  survey: Pick<SurveyRequest, 'debrisCounts' | 'areaM2'>,
+): number {
+  return (countItems(survey) * 100) / survey.areaM2;
+}

@@ -1,0 +1,111 @@
+import { createStore } from 'zustand/vanilla';
+import { createApiClient, type ApiClient } from '../lib/api/apiClient';
+import { systemClock, type Clock } from '../lib/clock';
+import { createSessionStore } from '../stores/sessionStore';
+import { createSettingsStore, type SettingsStore } from '../stores/settingsStore';
+import { createTokenStorage } from '../stores/tokenStorage';
+import type { Adapters } from '../types/adapters';
+import type { Unsubscribe } from '../types/adapters/system';
+import type { ConnectivityStore, DeviceContext } from './deviceContext';
+import { requireScope, type OwnerScope, type ScopeStore } from './ownerScope';
+import { createPhotoService, type PhotoService } from './photoService';
+import { createSessionService, type SessionService } from './session/sessionService';
+import { createSurveyService, type SurveyService } from './surveyService';
+import { createSyncService, type SyncService } from './sync/syncService';
+
+export interface Services {
+  apiUrl: string;
+  /** Sends the signed-in account's bearer token. */
+  api: ApiClient;
+  publicApi: ApiClient;
+  connectivityStore: ConnectivityStore;
+  scopeStore: ScopeStore;
+  settings: SettingsStore;
+  session: SessionService;
+  surveys: SurveyService;
+  sync: SyncService;
+  photos: PhotoService;
+  /** Registers the background task synchronously, and resolves after the first sync. */
+  startServices(): Promise<void>;
+  /** Aborts every request and timer, and resolves when nothing more will be written. */
+  stopServices(): Promise<void>;
+}
+
+export interface ServicesOptions {
+  adapters: Adapters;
+  apiUrl: string;
+  clock?: Clock;
+}
+
+export function createServices(options: ServicesOptions): Services {
+  const { adapters, apiUrl, clock = systemClock } = options;
+  const controller = new AbortController();
+  const connectivityStore = createStore(() => ({ isOnline: true }));
+  const scopeStore = createStore<{ scope: OwnerScope | null }>(() => ({ scope: null }));
+  const device: DeviceContext = {
+    adapters,
+    apiUrl,
+    clock,
+    connectivityStore,
+    publicApi: createApiClient({ apiUrl, clock, signal: controller.signal }),
+    sessionStore: createSessionStore(adapters.fileStore),
+    tokenStorage: createTokenStorage(adapters.secureStore),
+    serverChangeListeners: new Set(),
+  };
+  const settings = createSettingsStore(adapters.keyValueStore);
+  const sync = createSyncService(device, scopeStore);
+  const session = createSessionService(device, scopeStore, sync);
+  let subscriptions: Unsubscribe[] = [];
+
+  // iOS sends no connectivity events in the background, so the state is read on every wake-up.
+  async function restoreState(): Promise<void> {
+    const isOnline = await adapters.connectivity.isOnline().catch(() => true);
+    connectivityStore.setState({ isOnline });
+    await session.restoreSession();
+  }
+
+  function handleConnectivityChange(isOnline: boolean): void {
+    if (isOnline === connectivityStore.getState().isOnline) return;
+    connectivityStore.setState({ isOnline });
+    if (isOnline) void sync.refreshSurveys();
+  }
+
+  async function startServices(): Promise<void> {
+    const settingsLoad = settings.loadSettings();
+    const resumeServices = (): Promise<void> => settingsLoad.then(restoreState);
+    adapters.backgroundScheduler.registerTask(() => resumeServices().then(sync.requestSync));
+    subscriptions = [
+      adapters.connectivity.addListener(handleConnectivityChange),
+      adapters.appLifecycle.addListener((isForeground) => {
+        void scopeStore.getState().scope?.surveyStore.flushWrites();
+        if (isForeground) void resumeServices().then(sync.refreshSurveys);
+      }),
+    ];
+    await resumeServices();
+    await sync.requestSync();
+  }
+
+  async function stopServices(): Promise<void> {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    controller.abort();
+    await scopeStore.getState().scope?.closeScope();
+  }
+
+  return {
+    apiUrl,
+    api: {
+      sendRequest: async (callEndpoint, requestOptions) =>
+        requireScope(scopeStore).api.sendRequest(callEndpoint, requestOptions),
+    },
+    publicApi: device.publicApi,
+    connectivityStore,
+    scopeStore,
+    settings,
+    session,
+    sync,
+    surveys: createSurveyService(scopeStore),
+    photos: createPhotoService(adapters.fileStore, scopeStore),
+    startServices,
+    stopServices,
+  };
+}

@@ -1,0 +1,122 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { noContentSchema, signInSchema } from '../../lib/api/responseSchemas';
+import { createSemaphore } from '../../lib/semaphore';
+import type { ProfileChanges } from '../../models/profile';
+import { eraseOwnerData } from '../../stores/ownerData';
+import type { Session, SessionState } from '../../stores/sessionStore';
+import type { Profile, SignIn } from '../../types/api';
+import type { DeviceContext } from '../deviceContext';
+import { createOwnerScope, requireScope, type ScopeStore } from '../ownerScope';
+import type { SyncService } from '../sync/syncService';
+import type { GetAccessToken } from './tokenProvider';
+
+export interface SessionService {
+  store: StoreApi<SessionState>;
+  /** Opens the stored session, unless one is open. Needs no connection. */
+  restoreSession(): Promise<void>;
+  sendEmailCode(email: string, languageTag: string): Promise<void>;
+  verifyEmailCode(email: string, code: string): Promise<Profile>;
+  acceptSignIn(signIn: SignIn): Promise<void>;
+  updateProfile(changes: ProfileChanges): Promise<void>;
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  getAccessToken: GetAccessToken;
+}
+
+export function createSessionService(
+  device: DeviceContext,
+  scopeStore: ScopeStore,
+  sync: SyncService,
+): SessionService {
+  const { adapters, publicApi, sessionStore, tokenStorage } = device;
+  const sessionLock = createSemaphore(1);
+
+  function openSession(session: Session): void {
+    scopeStore.setState({ scope: createOwnerScope(device, session.profile.id) });
+    sessionStore.publishSession(session);
+  }
+
+  async function restoreSession(): Promise<void> {
+    if (sessionStore.getSession()) return;
+    try {
+      const session = await sessionStore.readSession();
+      if (session) return openSession(session);
+      // Tokens without a session remain after a reinstall on iOS, or an interrupted sign-out.
+      await tokenStorage.queueRevocation();
+    } catch {
+      // Storage is unavailable. Nothing was removed, and the next foreground reads it again.
+    }
+    sessionStore.publishSession(null);
+  }
+
+  async function replaceSession(signIn: SignIn): Promise<void> {
+    const previousSession = sessionStore.getSession();
+    const isSameOwner = previousSession?.profile.id === signIn.profile.id;
+    const pendingChanges = isSameOwner ? previousSession.pendingChanges : null;
+    const profile = { ...signIn.profile, ...pendingChanges };
+    const session = { profile, pendingChanges, isExpired: false };
+    await tokenStorage.queueRevocation();
+    await tokenStorage.writeTokens(profile.id, signIn);
+    await sessionStore.writeSession(session);
+    await scopeStore.getState().scope?.closeScope();
+    openSession(session);
+  }
+
+  async function closeSession(): Promise<void> {
+    await scopeStore.getState().scope?.closeScope();
+    sessionStore.publishSession(null);
+    scopeStore.setState({ scope: null });
+    await sessionStore.writeSession(null);
+    // After a keychain error, restoreSession queues the revocation later.
+    await tokenStorage.queueRevocation().catch(() => undefined);
+    void sync.requestSync();
+  }
+
+  async function acceptSignIn(signIn: SignIn): Promise<void> {
+    await sessionLock.runTask(() => replaceSession(signIn));
+    void sync.refreshSurveys();
+  }
+
+  return {
+    store: sessionStore.store,
+    acceptSignIn,
+    restoreSession: () => sessionLock.runTask(restoreSession),
+    signOut: () => sessionLock.runTask(closeSession),
+    getAccessToken: async (refusedToken) => requireScope(scopeStore).getAccessToken(refusedToken),
+
+    async sendEmailCode(email, languageTag) {
+      const params = { header: { 'Accept-Language': languageTag } };
+      await publicApi.sendRequest(
+        (client) => client.POST('/auth/email/start', { params, body: { email } }),
+        { schema: noContentSchema },
+      );
+    },
+
+    async verifyEmailCode(email, code) {
+      const signIn = await publicApi.sendRequest(
+        (client) => client.POST('/auth/email/verify', { body: { email, code } }),
+        { schema: signInSchema },
+      );
+      await acceptSignIn(signIn);
+      return signIn.profile;
+    },
+
+    async updateProfile(changes) {
+      const session = sessionStore.getSession();
+      if (!session) return;
+      const profile = { ...session.profile, ...changes };
+      const pendingChanges = { ...session.pendingChanges, ...changes };
+      const write = sessionStore.updateSession({ profile, pendingChanges });
+      void sync.requestSync();
+      await write;
+    },
+
+    deleteAccount: () =>
+      sessionLock.runTask(async () => {
+        const { api, ownerId, closeScope } = requireScope(scopeStore);
+        await api.sendRequest((client) => client.DELETE('/account'), { schema: noContentSchema });
+        await closeScope();
+        await eraseOwnerData(adapters, ownerId).finally(closeSession);
+      }),
+  };
+}

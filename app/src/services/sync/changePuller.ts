@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { surveyChangesSchema } from '../../lib/api/responseSchemas';
+import { surveyRequestSchema } from '../../models/survey/surveyRequestSchema';
+import { TRANSITIONS, type Transition } from '../../models/sync/transitions';
+import { createStoredValue } from '../../stores/storedValue';
+import type { SurveyChanges } from '../../types/api';
+import { receiveProfile } from './profileSync';
+import type { SyncContext } from './syncContext';
+
+// A page holds up to 100 surveys.
+const PAGE_TIMEOUT_MS = 60_000;
+
+export interface ChangePuller {
+  /** Whether this phone has ever pulled through to the last page. */
+  isRestored(): Promise<boolean>;
+  pullChanges(): Promise<void>;
+}
+
+function getPageTransitions(page: SurveyChanges): Record<string, Transition> {
+  const transitionsById: Record<string, Transition> = {};
+  for (const { id, submittedAt, ...fields } of page.surveys) {
+    if (submittedAt === null) continue;
+    transitionsById[id] = TRANSITIONS.receiveSurvey(surveyRequestSchema.parse(fields), submittedAt);
+  }
+  for (const id of page.deletedIds) transitionsById[id] = TRANSITIONS.receiveTombstone;
+  return transitionsById;
+}
+
+export function createChangePuller(context: SyncContext): ChangePuller {
+  const { ownerId, adapters, api, surveyStore } = context;
+  const storedCursor = createStoredValue(adapters.keyValueStore, {
+    name: 'pullCursor',
+    ownerId,
+    schemaVersion: 1,
+    schema: z.object({ cursor: z.number(), isRestored: z.boolean() }),
+  });
+
+  /** Resolves to whether the server has another page. */
+  async function pullPage(): Promise<boolean> {
+    const { cursor = 0, isRestored = false } = (await storedCursor.readValue()) ?? {};
+    const page = await api.sendRequest(
+      (client) => client.GET('/surveys', { params: { query: { cursor } } }),
+      { schema: surveyChangesSchema, timeoutMs: PAGE_TIMEOUT_MS },
+    );
+    // The cursor advances only after the page is stored, so that a restart skips no change.
+    await surveyStore.commitTransitions(getPageTransitions(page));
+    if (page.nextCursor !== cursor || !isRestored) {
+      await storedCursor.writeValue({
+        cursor: page.nextCursor,
+        isRestored: isRestored || !page.hasMore,
+      });
+    }
+    if (page.surveys.length + page.deletedIds.length > 0) context.notifyServerChange();
+    await receiveProfile(context, page.profile);
+    return page.hasMore;
+  }
+
+  return {
+    isRestored: async () => (await storedCursor.readValue())?.isRestored ?? false,
+
+    async pullChanges() {
+      let hasMore = true;
+      while (hasMore) hasMore = await pullPage();
+    },
+  };
+}

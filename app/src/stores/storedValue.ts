@@ -1,0 +1,33 @@
+import type { z } from 'zod';
+import type { KeyValueStore } from '../types/adapters/storage';
+import { getOwnerKeyPrefix } from './ownerData';
+import { createVersionedJson } from './versionedJson';
+
+export interface StoredValueOptions<Value> {
+  name: string;
+  /** With an ownerId the value is erased with that account; without one it is device-wide. */
+  ownerId?: string;
+  schemaVersion: number;
+  schema: z.ZodType<Value>;
+}
+
+/** One key of data that the app can do without: a cache, a setting or a hint. */
+export interface StoredValue<Value> {
+  /** Resolves to null when the value is absent, unreadable, or of another schemaVersion. */
+  readValue(): Promise<Value | null>;
+  writeValue(value: Value): Promise<void>;
+  removeValue(): Promise<void>;
+}
+
+export function createStoredValue<Value>(
+  keyValueStore: KeyValueStore,
+  { name, ownerId, schemaVersion, schema }: StoredValueOptions<Value>,
+): StoredValue<Value> {
+  const key = ownerId === undefined ? `device:${name}` : getOwnerKeyPrefix(ownerId) + name;
+  const { parseValue, serializeValue } = createVersionedJson(schemaVersion, schema);
+  return {
+    readValue: () => keyValueStore.getItem(key).then(parseValue, () => null),
+    writeValue: (value) => keyValueStore.setItem(key, serializeValue(value)),
+    removeValue: () => keyValueStore.removeItems([key]),
+  };
+}
