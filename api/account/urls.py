@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from account.views import AccountView, ExportView, PasskeyDetailView, PasskeyListView
+
+urlpatterns = [
+    path("account", AccountView.as_view()),
+    path("account/passkeys", PasskeyListView.as_view()),
+    path("account/passkeys/<uuid:id>", PasskeyDetailView.as_view()),
+    path("account/export", ExportView.as_view()),
+]

@@ -1,16 +1,16 @@
 import json
 import re
-from collections.abc import Awaitable, Callable, Mapping
-from typing import Any
+
+from asgiref.typing import (
+    ASGI3Application,
+    ASGIReceiveCallable,
+    ASGIReceiveEvent,
+    ASGISendCallable,
+    HTTPScope,
+)
 
 from core.error_handlers import format_error
 from core.errors import PayloadTooLarge
-
-Scope = dict[str, Any]
-Message = Mapping[str, Any]
-Receive = Callable[[], Awaitable[Message]]
-Send = Callable[[Message], Awaitable[None]]
-Application = Callable[[Scope, Receive, Send], Awaitable[None]]
 
 
 class BodyLimitMiddleware:
@@ -20,13 +20,19 @@ class BodyLimitMiddleware:
     """
 
     def __init__(
-        self, application: Application, *, default_max_bytes: int, max_bytes_by_path: dict[str, int]
+        self,
+        application: ASGI3Application,
+        *,
+        default_max_bytes: int,
+        max_bytes_by_path: dict[str, int],
     ) -> None:
         self.application = application
         self.default_max_bytes = default_max_bytes
         self.max_bytes_by_path = max_bytes_by_path
 
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+    async def __call__(
+        self, scope: HTTPScope, receive: ASGIReceiveCallable, send: ASGISendCallable
+    ) -> None:
         max_bytes = self.get_max_bytes(scope["path"])
         content_length = int(dict(scope["headers"]).get(b"content-length", 0))
         try:
@@ -47,22 +53,30 @@ def _check_size(byte_count: int, max_bytes: int) -> None:
         raise PayloadTooLarge(f"The request body exceeds {max_bytes} bytes.")
 
 
-def _limit_receive(receive: Receive, max_bytes: int) -> Receive:
+def _limit_receive(receive: ASGIReceiveCallable, max_bytes: int) -> ASGIReceiveCallable:
     """Count the received bytes, since a chunked request has no Content-Length."""
     byte_count = 0
 
-    async def receive_within_limit() -> Message:
+    async def receive_within_limit() -> ASGIReceiveEvent:
         nonlocal byte_count
         message = await receive()
-        byte_count += len(message.get("body", b""))
-        _check_size(byte_count, max_bytes)
+        if message["type"] == "http.request":
+            byte_count += len(message.get("body", b""))
+            _check_size(byte_count, max_bytes)
         return message
 
     return receive_within_limit
 
 
-async def _send_error(send: Send, error: PayloadTooLarge) -> None:
+async def _send_error(send: ASGISendCallable, error: PayloadTooLarge) -> None:
     body = json.dumps(format_error(error)).encode()
     headers = [(b"content-type", b"application/json"), (b"content-length", b"%d" % len(body))]
-    await send({"type": "http.response.start", "status": error.status_code, "headers": headers})
-    await send({"type": "http.response.body", "body": body})
+    await send(
+        {
+            "type": "http.response.start",
+            "status": error.status_code,
+            "headers": headers,
+            "trailers": False,
+        }
+    )
+    await send({"type": "http.response.body", "body": body, "more_body": False})

@@ -22,7 +22,7 @@ class User(AbstractBaseUser):
 
     # Assigning None removes an abstract model's field, which the type stubs do not model.
     password = None  # type: ignore[assignment]
-    last_login = None  # type: ignore[assignment]
+    last_login = None
 
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     email = models.EmailField(max_length=MAX_EMAIL_LENGTH, unique=True)

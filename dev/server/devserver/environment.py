@@ -6,6 +6,7 @@ import secrets
 from pathlib import Path
 from urllib.parse import urlsplit
 
+# With no host or user, libpq connects through the local socket as the OS account.
 DATABASE_URL = os.environ.get("DATABASE_URL") or "postgresql:///clearfathom"
 REDIS_URL = os.environ.get("REDIS_URL")
 API_HOST = os.environ.get("API_HOST", "127.0.0.1")
@@ -39,7 +40,7 @@ def export_production_variables() -> None:
         EMAIL_URL="smtp://unused.invalid:25",
         EMAIL_FROM="Clearfathom <sign-in@example.org>",
         PASSKEY_RP_ID="localhost",
-        IOS_APP_ID="0000000000.org.clearfathom.app",
-        ANDROID_PACKAGE_NAME="org.clearfathom.app",
+        IOS_APP_ID="0000000000.org.example.clearfathom",
+        ANDROID_PACKAGE_NAME="org.example.clearfathom",
         ANDROID_CERT_FINGERPRINTS=":".join(["00"] * 32),
     )

@@ -7,7 +7,7 @@ from ipaddress import ip_address
 from django.core.cache import cache
 from django.core.mail import EmailMessage
 from django.core.mail.backends.base import BaseEmailBackend
-from django.http import Http404, HttpRequest, JsonResponse
+from django.http import Http404, HttpRequest, HttpResponse, JsonResponse
 from django.http.request import split_domain_port
 from django.utils.http import urlencode
 from django.views.decorators.http import require_GET
@@ -30,12 +30,17 @@ class MailboxBackend(BaseEmailBackend):
 
 
 @require_GET
-def get_latest_code(request: HttpRequest) -> JsonResponse:
+def get_latest_code(request: HttpRequest) -> HttpResponse:
+    if not _is_loopback_request(request):
+        raise Http404
     recipient = request.GET.get("email", ANY_RECIPIENT).strip().lower()
     entry = cache.get(_get_cache_key(recipient))
-    if entry is None or not _is_loopback_request(request):
-        raise Http404
-    return JsonResponse(entry)
+    if entry is not None:
+        return JsonResponse(entry)
+    # The preview polls without an address, and a browser logs each 404 as an error.
+    if recipient == ANY_RECIPIENT:
+        return HttpResponse(status=204)
+    raise Http404
 
 
 def _get_cache_key(recipient: str) -> str:
