@@ -2,5 +2,7 @@ module.exports = (api) => {
   api.cache(true);
   return {
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+    // Leaves the unused Paper components out of release bundles.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
   };
 };

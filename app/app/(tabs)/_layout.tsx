@@ -1,0 +1,13 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { TabBar } from '../../src/features/navigation/TabBar';
+
+export default function TabsLayout(): ReactNode {
+  return (
+    <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="impact" />
+      <Tabs.Screen name="account" />
+    </Tabs>
+  );
+}

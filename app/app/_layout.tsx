@@ -1,0 +1,43 @@
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { FONT_ASSETS } from '../src/config/fontAssets';
+import { useAdapters } from '../src/hooks/useAdapters';
+import { useSession } from '../src/hooks/useSession';
+import { useTheme } from '../src/hooks/useTheme';
+
+export { CrashScreen as ErrorBoundary } from '../src/screens/app/CrashScreen';
+
+export default function RootLayout(): ReactNode {
+  const { system } = useAdapters();
+  const { colorScheme, colors } = useTheme();
+  const { status, profile } = useSession();
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const isReady = status !== 'loading' && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isReady) {
+      system.hideSplashScreen();
+    }
+  }, [isReady, system]);
+
+  if (!isReady) {
+    return null;
+  }
+  return (
+    <>
+      <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      >
+        <Stack.Protected guard={profile !== null}>
+          <Stack.Screen name="(tabs)" />
+        </Stack.Protected>
+        <Stack.Protected guard={status !== 'signedIn'}>
+          <Stack.Screen name="(auth)/sign-in" />
+        </Stack.Protected>
+      </Stack>
+    </>
+  );
+}
