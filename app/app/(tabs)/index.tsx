@@ -1,0 +1,1 @@
+export { SurveysScreen as default } from '../../src/screens/surveys/SurveysScreen';
