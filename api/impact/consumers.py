@@ -1,16 +1,15 @@
 import asyncio
 import json
-import time
 from typing import Any
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncJsonWebsocketConsumer
-from rest_framework_simplejwt.tokens import AccessToken
+from django.utils import timezone
 
 from surveys.events import TOTALS_GROUP, get_owner_group
 from users.errors import InvalidToken
 from users.selectors import get_user_by_access_token
-from users.tokens import decode_token
+from users.tokens import get_access_token_expiry
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 UNAUTHORIZED_CLOSE_CODE = 4401
@@ -33,12 +32,12 @@ class LiveEventConsumer(AsyncJsonWebsocketConsumer):
             return
         access_token = _parse_access_token(text_data or "")
         try:
-            expires_at = decode_token(AccessToken, access_token)["exp"]
+            expires_at = get_access_token_expiry(access_token)
             user = await database_sync_to_async(get_user_by_access_token)(access_token)
         except InvalidToken:
             self.schedule_close(0)
             return
-        self.schedule_close(expires_at - time.time())
+        self.schedule_close((expires_at - timezone.now()).total_seconds())
         self.joined_groups = (TOTALS_GROUP, get_owner_group(user.id))
         for group in self.joined_groups:
             await self.channel_layer.group_add(group, self.channel_name)
