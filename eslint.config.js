@@ -121,13 +121,18 @@ module.exports = defineConfig([
         {
           mode: 'jsx-only',
           'jsx-attributes': { include: ['.*[lL]abel', '.*[tT]itle', 'placeholder', 'message'] },
-          callees: { exclude: ['t', '.*format[A-Z].*', '.*get[A-Z].*'] },
+          callees: { exclude: ['t', '.*(format|get|render)[A-Z].*'] },
         },
       ],
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage', 'crypto'],
       'no-restricted-imports': ['error', { paths: [ICON_BARREL], patterns: [DEVICE_PACKAGES] }],
       'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX],
     },
+  },
+  {
+    // Playwright requires a fixture to destructure its first parameter.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   {
     files: ['app/src/native/**'],
