@@ -36,6 +36,7 @@ export default function RootLayout(): ReactNode {
         </Stack.Protected>
         <Stack.Protected guard={status !== 'signedIn'}>
           <Stack.Screen name="(auth)/sign-in" />
+          <Stack.Screen name="(auth)/sign-in-code" />
         </Stack.Protected>
       </Stack>
     </>

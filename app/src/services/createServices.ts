@@ -8,6 +8,7 @@ import type { Adapters } from '../types/adapters';
 import type { Unsubscribe } from '../types/adapters/system';
 import type { ConnectivityStore, DeviceContext } from './deviceContext';
 import { requireScope, type OwnerScope, type ScopeStore } from './ownerScope';
+import { createPasskeyService, type PasskeyService } from './passkeyService';
 import { createPhotoService, type PhotoService } from './photoService';
 import { createSessionService, type SessionService } from './session/sessionService';
 import { createSurveyService, type SurveyService } from './surveyService';
@@ -22,6 +23,7 @@ export interface Services {
   scopeStore: ScopeStore;
   settings: SettingsStore;
   session: SessionService;
+  passkeys: PasskeyService;
   surveys: SurveyService;
   sync: SyncService;
   photos: PhotoService;
@@ -55,6 +57,11 @@ export function createServices(options: ServicesOptions): Services {
   const settings = createSettingsStore(adapters.keyValueStore);
   const sync = createSyncService(device, scopeStore);
   const session = createSessionService(device, scopeStore, sync);
+  const { publicApi } = device;
+  const api: ApiClient = {
+    sendRequest: async (callEndpoint, requestOptions) =>
+      requireScope(scopeStore).api.sendRequest(callEndpoint, requestOptions),
+  };
   let subscriptions: Unsubscribe[] = [];
 
   // iOS sends no connectivity events in the background, so the state is read on every wake-up.
@@ -93,16 +100,14 @@ export function createServices(options: ServicesOptions): Services {
 
   return {
     apiUrl,
-    api: {
-      sendRequest: async (callEndpoint, requestOptions) =>
-        requireScope(scopeStore).api.sendRequest(callEndpoint, requestOptions),
-    },
-    publicApi: device.publicApi,
+    api,
+    publicApi,
     connectivityStore,
     scopeStore,
     settings,
     session,
     sync,
+    passkeys: createPasskeyService({ authenticator: adapters.passkeys, api, publicApi, session }),
     surveys: createSurveyService(scopeStore),
     photos: createPhotoService(adapters.fileStore, scopeStore),
     startServices,
