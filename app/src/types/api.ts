@@ -11,6 +11,7 @@ export type ErrorResponse = Schemas['ErrorResponse'];
 export type GeometryType = Schemas['GeometryType'];
 export type Impact = Schemas['Impact'];
 export type ItemTypeId = Schemas['ItemTypeId'];
+export type LiveAuthentication = Schemas['LiveAuthentication'];
 export type LiveEvent = Schemas['LiveEvent'];
 export type Material = Schemas['Material'];
 export type Passkey = Schemas['Passkey'];
