@@ -49,6 +49,7 @@ export function createSurveyService(scopeStore: ScopeStore): SurveyService {
       } catch (error) {
         // The backup file may already say Queued; saving the draft again reverts it.
         surveyStore.applyTransition(draft.id, TRANSITIONS.saveDraft(draft));
+        await surveyStore.flushWrites();
         throw error;
       }
       void syncLoop.requestSync();

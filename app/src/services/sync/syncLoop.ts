@@ -77,7 +77,6 @@ export function createSyncLoop(context: SyncContext, onRunEnd: () => void): Sync
     while (nextRun) {
       const { skipBackoff } = nextRun;
       nextRun = null;
-      syncStore.setState({ isSyncing: canSendRequests() });
       const errors = await runSteps(skipBackoff).catch((error: unknown) => [error]);
       failure = errors
         .map((error) => classifySyncError(error))
@@ -94,6 +93,7 @@ export function createSyncLoop(context: SyncContext, onRunEnd: () => void): Sync
   function requestSync({ skipBackoff } = { skipBackoff: false }): Promise<void> {
     if (!nextRun?.skipBackoff) nextRun = { skipBackoff };
     activeLoop ??= Promise.resolve().then(runLoop);
+    if (canSendRequests()) syncStore.setState({ isSyncing: true });
     return activeLoop;
   }
 

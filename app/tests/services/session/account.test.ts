@@ -1,0 +1,107 @@
+import { createErrorResponse } from '../../../../dev/stand-in-server/http';
+import { buildDraft } from '../../support/surveyFactories';
+import {
+  createIds,
+  getStatus,
+  setOnline,
+  submitAndSync,
+  waitForHeldRequests,
+  waitForIdleSync,
+} from '../../support/syncHelpers';
+import { startTestServices, TEST_EMAIL, type TestServices } from '../../support/testServices';
+
+function getProfile(phone: TestServices) {
+  return phone.services.session.store.getState().profile;
+}
+
+function fetchProfile(phone: TestServices) {
+  return phone.services.api.sendRequest((client) => client.GET('/account'));
+}
+
+describe('profile changes', () => {
+  it('sends an offline change after a restart and reconnection', async () => {
+    const phone = await startTestServices({ isOnline: false });
+    await phone.services.session.updateProfile({ displayName: 'Marisol' });
+
+    await phone.restartApp();
+    await setOnline(phone, true);
+
+    expect(await fetchProfile(phone)).toMatchObject({ displayName: 'Marisol' });
+  });
+
+  it("merges another phone's change with an unsent one", async () => {
+    const phone = await startTestServices();
+    const otherPhone = await startTestServices({ server: phone.server });
+    await otherPhone.services.session.updateProfile({ units: 'imperial' });
+    await waitForIdleSync(otherPhone);
+    phone.server.addFault({ kind: 'serverError', route: 'PATCH' });
+
+    await phone.services.session.updateProfile({ displayName: 'Marisol' });
+    await waitForIdleSync(phone);
+
+    expect(getProfile(phone)).toMatchObject({ displayName: 'Marisol', units: 'imperial' });
+  });
+
+  it('sends a change that was made while the previous one was in flight', async () => {
+    const phone = await startTestServices();
+    phone.server.addFault({ kind: 'noResponse', route: 'PATCH', count: 1 });
+    await phone.services.session.updateProfile({ displayName: 'Mari' });
+    await waitForHeldRequests(phone);
+
+    await phone.services.session.updateProfile({ displayName: 'Marisol' });
+    await phone.server.releaseHeldRequests();
+    await waitForIdleSync(phone);
+
+    expect(await fetchProfile(phone)).toMatchObject({ displayName: 'Marisol' });
+  });
+
+  it("returns to the server's value when a change is refused", async () => {
+    const phone = await startTestServices();
+    phone.server.stubResponse('PATCH', () => createErrorResponse(400, 'invalid', 'displayName'));
+
+    await phone.services.session.updateProfile({ displayName: '\0' });
+    await waitForIdleSync(phone);
+
+    expect(getProfile(phone)).toMatchObject({ displayName: '' });
+  });
+});
+
+describe('account deletion', () => {
+  it("signs out and erases the account's keys, files and tokens", async () => {
+    const phone = await startTestServices();
+    const { keyValueStore, fileStore, secureStore } = phone.adapters;
+    await submitAndSync(phone, { photoIds: createIds(1) });
+    phone.services.surveys.saveDraft(buildDraft());
+
+    await phone.services.session.deleteAccount();
+    await phone.services.sync.requestSync();
+
+    expect(phone.services.session.store.getState()).toEqual({ status: 'signedOut', profile: null });
+    expect([...keyValueStore.entries, ...fileStore.files, ...secureStore.entries]).toEqual([]);
+  });
+
+  it("keeps another account's unsent surveys", async () => {
+    const phone = await startTestServices({ isOnline: false });
+    const { session } = phone.services;
+    const id = await submitAndSync(phone);
+    await session.signOut();
+    await session.acceptSignIn(phone.server.createSignIn('buddy@example.org'));
+
+    await session.deleteAccount();
+    await session.acceptSignIn(phone.server.createSignIn(TEST_EMAIL));
+    await phone.services.sync.requestSync();
+
+    expect(getStatus(phone, id)).toBe('queued');
+  });
+
+  it('erases nothing unless the API confirms the deletion', async () => {
+    const phone = await startTestServices();
+    const id = await submitAndSync(phone);
+    phone.server.addFault({ kind: 'captivePortal' });
+
+    const deletion = phone.services.session.deleteAccount();
+
+    await expect(deletion).rejects.toMatchObject({ kind: 'invalidResponse' });
+    expect(getStatus(phone, id)).toBe('submitted');
+  });
+});
