@@ -19,10 +19,13 @@ interface ConfirmDialogProps {
   cancelLabel?: string;
   tone?: 'primary' | 'danger';
   isConfirming?: boolean;
+  isConfirmDisabled?: boolean;
   /** Why the confirmed action failed. */
   error?: string;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Notices, shown below the message. */
+  children?: ReactNode;
 }
 
 /** Open while mounted. */
@@ -34,9 +37,11 @@ export function ConfirmDialog({
   cancelLabel,
   tone = 'primary',
   isConfirming = false,
+  isConfirmDisabled = false,
   error,
   onConfirm,
   onCancel,
+  children,
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
@@ -57,12 +62,14 @@ export function ConfirmDialog({
               {title}
             </AppText>
             <AppText color="muted">{message}</AppText>
+            {children}
             {error !== undefined && <Notice tone="danger" message={error} />}
             <View className="gap-2 pt-2">
               <Button
                 label={confirmLabel}
                 variant={tone}
                 isLoading={isConfirming}
+                isDisabled={isConfirmDisabled}
                 onPress={onConfirm}
               />
               <Button
