@@ -7,6 +7,7 @@ import { createTokenStorage } from '../stores/tokenStorage';
 import type { Adapters } from '../types/adapters';
 import type { Unsubscribe } from '../types/adapters/system';
 import type { ConnectivityStore, DeviceContext } from './deviceContext';
+import { createDraftService, type DraftService } from './draftService';
 import { requireScope, type OwnerScope, type ScopeStore } from './ownerScope';
 import { createPasskeyService, type PasskeyService } from './passkeyService';
 import { createPhotoService, type PhotoService } from './photoService';
@@ -25,6 +26,7 @@ export interface Services {
   session: SessionService;
   passkeys: PasskeyService;
   surveys: SurveyService;
+  drafts: DraftService;
   sync: SyncService;
   photos: PhotoService;
   /** Registers the background task synchronously, and resolves after the first sync. */
@@ -62,6 +64,8 @@ export function createServices(options: ServicesOptions): Services {
     sendRequest: async (callEndpoint, requestOptions) =>
       requireScope(scopeStore).api.sendRequest(callEndpoint, requestOptions),
   };
+  const surveys = createSurveyService(scopeStore);
+  const drafts = createDraftService(surveys);
   let subscriptions: Unsubscribe[] = [];
 
   // iOS sends no connectivity events in the background, so the state is read on every wake-up.
@@ -108,7 +112,8 @@ export function createServices(options: ServicesOptions): Services {
     session,
     sync,
     passkeys: createPasskeyService({ authenticator: adapters.passkeys, api, publicApi, session }),
-    surveys: createSurveyService(scopeStore),
+    surveys,
+    drafts,
     photos: createPhotoService(adapters.fileStore, scopeStore),
     startServices,
     stopServices,

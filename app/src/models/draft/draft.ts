@@ -28,6 +28,7 @@ const debrisDraftSchema = z.object({
   weightEstimated: z.boolean(),
 });
 export type DebrisDraft = z.infer<typeof debrisDraftSchema>;
+export type OtherItem = DebrisDraft['otherItems'][number];
 
 /** A survey as the wizard holds it, with empty and raw-text fields. */
 export const draftSchema = z.object({

@@ -32,6 +32,12 @@ function checkRange(value: number, range: NumberRange): Result<number, NumberErr
     : { ok: false, error: { code: 'outOfRange', range } };
 }
 
+export function checkWholeNumber(value: number, range: NumberRange): Result<number, NumberError> {
+  return Number.isInteger(value)
+    ? checkRange(value, range)
+    : { ok: false, error: { code: 'notWholeNumber' } };
+}
+
 export function parseWholeNumber(
   text: string,
   range: NumberRange,

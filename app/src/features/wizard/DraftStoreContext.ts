@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+import type { DraftStore } from '../../stores/draftStore';
+
+export const DraftStoreContext = createContext<DraftStore | null>(null);
+DraftStoreContext.displayName = 'DraftStoreContext';

@@ -1,0 +1,50 @@
+const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+const WORD_SEPARATOR_PATTERN = /[\s;,()'’–-]+/;
+
+export interface SearchEntry<Id> {
+  id: Id;
+  labelWords: string[];
+  /** The words of the label and of its synonyms. */
+  allWords: string[];
+}
+
+/** Returns text in lower case, without accents. */
+export function normalizeSearchText(text: string): string {
+  return text.normalize('NFD').replace(COMBINING_MARK_PATTERN, '').toLowerCase().trim();
+}
+
+function splitWords(text: string): string[] {
+  return normalizeSearchText(text).split(WORD_SEPARATOR_PATTERN).filter(Boolean);
+}
+
+export function createSearchEntry<Id>(id: Id, label: string, synonyms = ''): SearchEntry<Id> {
+  return { id, labelWords: splitWords(label), allWords: splitWords(`${label} ${synonyms}`) };
+}
+
+/** Lower is better; -1 is no match. */
+function getMatchRank({ labelWords, allWords }: SearchEntry<unknown>, terms: string[]): number {
+  // Labels are singular, and a counted item is often typed as a plural.
+  const isWord = (word: string, term: string): boolean =>
+    [word, `${word}s`, `${word}es`].includes(term);
+  const isPrefix = (word: string, term: string): boolean =>
+    word.startsWith(term) || isWord(word, term);
+  const hasAllTerms = (words: string[], isMatch: typeof isWord): boolean =>
+    terms.every((term) => words.some((word) => isMatch(word, term)));
+
+  return [
+    hasAllTerms(labelWords, isWord),
+    hasAllTerms(labelWords, isPrefix),
+    hasAllTerms(allWords, isPrefix),
+    hasAllTerms(allWords, (word, term) => word.includes(term)),
+  ].indexOf(true);
+}
+
+/** Returns the ids of the entries that match every word of query, best match first. */
+export function searchEntries<Id>(entries: readonly SearchEntry<Id>[], query: string): Id[] {
+  const terms = splitWords(query);
+  return entries
+    .map((entry) => ({ id: entry.id, rank: getMatchRank(entry, terms) }))
+    .filter(({ rank }) => rank >= 0)
+    .sort((first, second) => first.rank - second.rank)
+    .map(({ id }) => id);
+}

@@ -1,0 +1,53 @@
+import surveyLimits from '../../generated/surveyLimits.json';
+import type { WildlifeRecord } from '../../types/api';
+import { checkWholeNumber } from '../input/numberInput';
+import { countCharacters } from '../input/textInput';
+import type { Result } from '../result';
+import { validateSite, type SiteErrors } from '../site/validateSite';
+import type { SurveyFields } from '../survey/surveyRecord';
+import type { Draft } from './draft';
+import { validateDebris, type DebrisErrors } from './validateDebris';
+import { validateDive, type DiveErrors, type ValidationContext } from './validateDive';
+
+const ANIMAL_COUNT_RANGE = { min: surveyLimits.minAnimalCount, max: surveyLimits.maxAnimalCount };
+
+export interface DraftErrors {
+  site?: SiteErrors;
+  dive?: DiveErrors;
+  debris?: DebrisErrors;
+  wildlife?: { code: 'invalidRecord' };
+  photos?: { code: 'tooManyPhotos' };
+}
+
+function isValidWildlifeRecord({ speciesName, count, status, outcome }: WildlifeRecord): boolean {
+  const nameLength = countCharacters(speciesName);
+  return (
+    nameLength > 0 &&
+    nameLength <= surveyLimits.maxNameLength &&
+    checkWholeNumber(count, ANIMAL_COUNT_RANGE).ok &&
+    (status === 'entangled' || outcome === null)
+  );
+}
+
+/** Turns a draft into a survey that the server accepts, or returns every error. */
+export function validateDraft(
+  draft: Draft,
+  context: ValidationContext,
+): Result<SurveyFields, DraftErrors> {
+  const { wildlifeRecords, photoIds, createdAt, updatedAt } = draft;
+  const site = validateSite(draft.site, context.decimalSeparator);
+  const dive = validateDive(draft.dive, context);
+  const debris = validateDebris(draft.debris, context.decimalSeparator);
+  const errors: DraftErrors = {
+    ...(!site.ok && { site: site.error }),
+    ...(!dive.ok && { dive: dive.error }),
+    ...(!debris.ok && { debris: debris.error }),
+    ...(!wildlifeRecords.every(isValidWildlifeRecord) && { wildlife: { code: 'invalidRecord' } }),
+    ...(photoIds.length > surveyLimits.maxPhotoCount && { photos: { code: 'tooManyPhotos' } }),
+  };
+  if (!site.ok || !dive.ok || !debris.ok || errors.wildlife || errors.photos) {
+    return { ok: false, error: errors };
+  }
+  const stepFields = { ...site.value, ...dive.value, ...debris.value };
+  return { ok: true, value: { ...stepFields, wildlifeRecords, photoIds, createdAt, updatedAt } };
+}
