@@ -15,6 +15,7 @@ export default function RootLayout(): ReactNode {
   const { status, profile } = useSession();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = status !== 'loading' && (areFontsLoaded || fontError !== null);
+  const needsOnboarding = profile?.displayName === '';
 
   useEffect(() => {
     if (isReady) {
@@ -31,8 +32,12 @@ export default function RootLayout(): ReactNode {
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       >
-        <Stack.Protected guard={profile !== null}>
+        <Stack.Protected guard={profile !== null && !needsOnboarding}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="passkeys" />
+        </Stack.Protected>
+        <Stack.Protected guard={needsOnboarding}>
+          <Stack.Screen name="(auth)/onboarding" />
         </Stack.Protected>
         <Stack.Protected guard={status !== 'signedIn'}>
           <Stack.Screen name="(auth)/sign-in" />

@@ -9,11 +9,9 @@ const DATE_STYLES = {
   shortMonth: { month: 'short', timeZone: 'UTC' },
 } as const;
 const TIME_STYLE = { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' } as const;
-const INSTANT_STYLE = {
-  day: 'numeric',
-  month: 'short',
-  hour: 'numeric',
-  minute: '2-digit',
+const INSTANT_STYLES = {
+  dateTime: { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' },
+  date: { day: 'numeric', month: 'short', year: 'numeric' },
 } as const;
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -30,7 +28,7 @@ export interface Formatters {
   /** time is wall-clock "HH:mm". */
   formatTime(time: string): string;
   /** An ISO timestamp or epoch milliseconds, in the device's time zone. */
-  formatInstant(instant: string | number): string;
+  formatInstant(instant: string | number, style?: keyof typeof INSTANT_STYLES): string;
 }
 
 function memoizeByKey<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
@@ -74,6 +72,7 @@ export function createFormatters(languageTag: string, units: Units): Formatters 
     formatDate: (date, style = 'full') =>
       getDateFormat(DATE_STYLES[style]).format(new Date(`${date}T00:00:00Z`)),
     formatTime: (time) => getDateFormat(TIME_STYLE).format(new Date(`1970-01-01T${time}:00Z`)),
-    formatInstant: (instant) => new Date(instant).toLocaleString(languageTag, INSTANT_STYLE),
+    formatInstant: (instant, style = 'dateTime') =>
+      new Date(instant).toLocaleString(languageTag, INSTANT_STYLES[style]),
   };
 }

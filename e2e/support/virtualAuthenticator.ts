@@ -1,0 +1,22 @@
+import type { Page } from '@playwright/test';
+
+/** Gives the page a platform authenticator that stores passkeys and verifies the user. */
+export async function addVirtualAuthenticator(page: Page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('WebAuthn.enable');
+  const { authenticatorId } = await session.send('WebAuthn.addVirtualAuthenticator', {
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
+  });
+  return {
+    /** With false, each ceremony ends as if the user had cancelled it. */
+    async setUserVerified(isUserVerified: boolean) {
+      await session.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified });
+    },
+  };
+}
