@@ -1,5 +1,7 @@
 import type { KeyValueStore, SecureStore } from '../../app/src/types/adapters/storage';
 
+const SECURE_KEY_PATTERN = /^[\w.-]+$/;
+
 export class FakeKeyValueStore implements KeyValueStore {
   readonly entries = new Map<string, string>();
   /** The key of each successful setItem call, in order. */
@@ -40,21 +42,22 @@ export class FakeSecureStore implements SecureStore {
   isLocked = false;
 
   async getItem(key: string): Promise<string | null> {
-    this.assertUnlocked(key);
+    this.assertAccessible(key);
     return this.entries.get(key) ?? null;
   }
 
   async setItem(key: string, value: string): Promise<void> {
-    this.assertUnlocked(key);
+    this.assertAccessible(key);
     this.entries.set(key, value);
   }
 
   async removeItem(key: string): Promise<void> {
-    this.assertUnlocked(key);
+    this.assertAccessible(key);
     this.entries.delete(key);
   }
 
-  private assertUnlocked(key: string): void {
+  private assertAccessible(key: string): void {
+    if (!SECURE_KEY_PATTERN.test(key)) throw new Error(`expo-secure-store refuses key ${key}`);
     if (this.isLocked) throw new Error(`Cannot access key ${key}: the keychain is locked`);
   }
 }

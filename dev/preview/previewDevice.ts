@@ -3,6 +3,8 @@ const STORAGE_KEY = 'previewDevice';
 /** Device conditions that the preview simulates. */
 export interface PreviewDevice {
   fontScale: number;
+  /** null follows the browser's language. */
+  languageTag: string | null;
   isCameraDenied: boolean;
   isLibraryDenied: boolean;
   isStorageFull: boolean;
@@ -10,6 +12,7 @@ export interface PreviewDevice {
 
 const DEFAULT_DEVICE: PreviewDevice = {
   fontScale: 1,
+  languageTag: null,
   isCameraDenied: false,
   isLibraryDenied: false,
   isStorageFull: false,

@@ -28,8 +28,11 @@ function createDeviceLocale(languageTag: string): DeviceLocale {
 export const browserSystem: DeviceSystem = {
   appVersion: appPackage.version,
   createUuid: () => crypto.randomUUID(),
-  // On Linux, Chromium can append a POSIX modifier ("en-US@posix") that Intl refuses.
-  getLocales: () => [createDeviceLocale(navigator.language.replace(/@.*/, ''))],
+  getLocales() {
+    // On Linux, Chromium can append a POSIX modifier ("en-US@posix") that Intl refuses.
+    const browserLanguageTag = navigator.language.replace(/@.*/, '');
+    return [createDeviceLocale(readPreviewDevice().languageTag ?? browserLanguageTag)];
+  },
   getFontScale: () => readPreviewDevice().fontScale,
   setAppearance(appearance, backgroundColor) {
     const { style } = document.documentElement;

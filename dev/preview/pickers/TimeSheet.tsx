@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../../app/src/components/AppText';
 import { BottomSheet } from '../../../app/src/components/BottomSheet';
 import { Button } from '../../../app/src/components/Button';
