@@ -16,8 +16,9 @@ export interface FaultServer {
   clearFaults(): void;
   /** Answers the routes that start with routePrefix in place of the API. */
   stubResponse(routePrefix: string, handleRequest: RequestHandler): void;
+  /** Counts the requests that "noResponse" holds and whose client still waits. */
   countHeldRequests(): number;
-  /** Delivers the requests that "noResponse" holds, and waits for every active request. */
+  /** Delivers the held requests to the API, and resolves when it has answered them. */
   releaseHeldRequests(): Promise<void>;
   stopServer(): Promise<void>;
 }
@@ -36,8 +37,7 @@ export async function startFaultServer(handleApiRequest: RequestHandler): Promis
   const injectedFaults: FaultKind[] = [];
   const faults = new Set<Required<Fault>>();
   const stubs: { routePrefix: string; handleRequest: RequestHandler }[] = [];
-  const heldRequests: (() => void)[] = [];
-  const activeRequests = new Set<Promise<unknown>>();
+  const heldRequests: { output: ServerResponse; deliverRequest: () => Promise<void> }[] = [];
 
   function takeFault({ route, headers }: ReceivedRequest): FaultKind | null {
     for (const fault of faults) {
@@ -57,7 +57,11 @@ export async function startFaultServer(handleApiRequest: RequestHandler): Promis
     requests.push(request);
     const stub = stubs.find(({ routePrefix }) => request.route.startsWith(routePrefix));
     const handleRequest = stub?.handleRequest ?? handleApiRequest;
-    const holdRequest = (): Promise<void> => new Promise((resolve) => heldRequests.push(resolve));
+    const holdRequest = (): Promise<Response> =>
+      new Promise((resolve) => {
+        const deliverRequest = async (): Promise<void> => resolve(await handleRequest(request));
+        heldRequests.push({ output, deliverRequest });
+      });
     const faultKind = takeFault(request);
     const response = faultKind
       ? await FAULT_HANDLERS[faultKind]({ request, handleRequest, holdRequest })
@@ -67,10 +71,7 @@ export async function startFaultServer(handleApiRequest: RequestHandler): Promis
     output.writeHead(response.status, Object.fromEntries(response.headers)).end(body);
   }
 
-  const server = createServer({ keepAliveTimeout: 0 }, (message, output) => {
-    const answer = answerRequest(message, output).finally(() => activeRequests.delete(answer));
-    activeRequests.add(answer);
-  });
+  const server = createServer({ keepAliveTimeout: 0 }, answerRequest);
   await once(server.listen(0, '127.0.0.1'), 'listening');
   // address() returns a string only for a Unix socket.
   const { port } = server.address() as AddressInfo;
@@ -87,10 +88,9 @@ export async function startFaultServer(handleApiRequest: RequestHandler): Promis
     clearFaults: () => faults.clear(),
     stubResponse: (routePrefix, handleRequest) =>
       void stubs.unshift({ routePrefix, handleRequest }),
-    countHeldRequests: () => heldRequests.length,
+    countHeldRequests: () => heldRequests.filter(({ output }) => !output.destroyed).length,
     async releaseHeldRequests() {
-      heldRequests.splice(0).forEach((releaseRequest) => releaseRequest());
-      await Promise.all(activeRequests);
+      await Promise.all(heldRequests.splice(0).map(({ deliverRequest }) => deliverRequest()));
     },
     async stopServer() {
       const closeEvent = once(server.close(), 'close');

@@ -3,8 +3,8 @@ import { createErrorResponse, type ReceivedRequest, type RequestHandler } from '
 interface FaultContext {
   request: ReceivedRequest;
   handleRequest: RequestHandler;
-  /** Resolves when the held requests are released. */
-  holdRequest(): Promise<void>;
+  /** Resolves to the API's response once the held requests are released. */
+  holdRequest(): Promise<Response>;
 }
 
 /** Returns the response, or null to close the connection without one. */
@@ -21,10 +21,7 @@ export const FAULT_HANDLERS = {
   },
 
   // A released request reaches the API even if the client has given up on it.
-  async noResponse({ request, handleRequest, holdRequest }) {
-    await holdRequest();
-    return handleRequest(request);
-  },
+  noResponse: ({ holdRequest }) => holdRequest(),
 
   captivePortal: async () =>
     new Response('<h1>Marina Wi-Fi</h1>', { headers: { 'Content-Type': 'text/html' } }),

@@ -1,0 +1,33 @@
+import type { Random } from './random';
+import type { SimulatedPhone } from './simulatedPhone';
+
+/** The values of a survey's last successful Submit. */
+export interface ExpectedSurvey {
+  ownerId: string;
+  itemCount: number;
+  photoIds: string[];
+}
+
+/** What the users have done. It knows nothing of queues, retries or faults. */
+export interface Model {
+  submittedSurveys: Map<string, ExpectedSurvey>;
+  deletedIds: Set<string>;
+}
+
+export interface SimulationServer {
+  url: string;
+  /** Absent for a server that runs in this process. */
+  restartServer?: () => Promise<void>;
+}
+
+export interface Simulation {
+  server: SimulationServer;
+  emails: [string, string];
+  phones: [SimulatedPhone, SimulatedPhone];
+  model: Model;
+  random: Random;
+  /** The name of each injected fault that is not a request fault. */
+  otherFaults: string[];
+}
+
+export type Command = (phone: SimulatedPhone, simulation: Simulation) => Promise<void> | void;
