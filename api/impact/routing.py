@@ -1,5 +1,10 @@
+from typing import Any
+
 from django.urls import path
 
 from impact.consumers import LiveEventConsumer
 
-websocket_urlpatterns = [path("ws", LiveEventConsumer.as_asgi())]
+# django-stubs types path() for HTTP views only, and Channels passes it ASGI applications.
+websocket_urlpatterns: list[Any] = [
+    path("ws", LiveEventConsumer.as_asgi()),  # type: ignore[arg-type]
+]

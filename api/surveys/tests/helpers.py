@@ -25,7 +25,8 @@ def put_survey(client, survey_id=SURVEY_ID, **overrides):
 
 def post_photo(client, photo_id=PHOTO_ID, *, survey_id=SURVEY_ID, body=None):
     body = build_jpeg() if body is None else body
-    return client.post(f"/surveys/{survey_id}/photos/{photo_id}", body, content_type="image/jpeg")
+    path = f"/surveys/{survey_id}/photos/{photo_id}"
+    return client.generic("POST", path, body, content_type="image/jpeg")
 
 
 def get_changes(client, cursor=0):
