@@ -1,8 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { useLiveUpdates } from '../../src/features/impact/useLiveUpdates';
 import { TabBar } from '../../src/features/navigation/TabBar';
 
 export default function TabsLayout(): ReactNode {
+  useLiveUpdates();
   return (
     <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="index" />
