@@ -2,7 +2,6 @@ import pytest
 from django.core.cache import cache
 from rest_framework.test import APIClient
 
-from config import settings as production_settings
 from users.tests.factories import UserFactory, create_client
 
 
@@ -14,11 +13,6 @@ def use_temporary_storage(settings, tmp_path):
             "OPTIONS": {"location": tmp_path / "storage"},
         },
     }
-
-
-@pytest.fixture(autouse=True)
-def use_production_rate_limits(settings):
-    settings.RATE_LIMITS = production_settings.RATE_LIMITS
 
 
 @pytest.fixture(autouse=True)

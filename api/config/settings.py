@@ -80,9 +80,8 @@ STORAGES = {
     },
 }
 
-MAX_JSON_BODY_BYTES = 256 * 1024
-MAX_PHOTO_BODY_BYTES = 10 * 1024 * 1024
-DATA_UPLOAD_MAX_MEMORY_SIZE = MAX_JSON_BODY_BYTES
+# The limit of every request body but a photo's.
+DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
 
 # Redis: the cache, the channel layer and Celery's broker
 

@@ -6,8 +6,6 @@ from rest_framework.request import Request
 from users.models import User
 from users.selectors import get_user_by_access_token
 
-BEARER_CHALLENGE = 'Bearer realm="api"'
-
 
 class AccessTokenAuthentication(BaseAuthentication):
     def authenticate(self, request: Request) -> tuple[User, str] | None:
@@ -17,7 +15,7 @@ class AccessTokenAuthentication(BaseAuthentication):
         return get_user_by_access_token(access_token), access_token
 
     def authenticate_header(self, request: Request) -> str:
-        return BEARER_CHALLENGE
+        return 'Bearer realm="api"'
 
 
 class AccessTokenScheme(OpenApiAuthenticationExtension):

@@ -23,8 +23,10 @@ def load_secret_key() -> str:
     key_path = LOCAL_DIRECTORY / "secret-key"
     LOCAL_DIRECTORY.mkdir(exist_ok=True)
     key_path.touch(mode=0o600)
-    if not key_path.read_text():
-        key_path.write_text(secrets.token_urlsafe(48))
+    # Append mode never truncates, so a concurrent process cannot read an empty key.
+    with key_path.open("a") as key_file:
+        if key_file.tell() == 0:
+            key_file.write(secrets.token_urlsafe(48))
     return key_path.read_text()
 
 
