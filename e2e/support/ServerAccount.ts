@@ -42,6 +42,10 @@ export class ServerAccount {
     return new ServerAccount(email, accessToken);
   }
 
+  async getProfile() {
+    return getData(await this.client.GET('/account'));
+  }
+
   async updateProfile(body: Partial<Pick<Profile, 'displayName' | 'units'>>) {
     return getData(await this.client.PATCH('/account', { body }));
   }
