@@ -6,10 +6,12 @@ import { createNativeConnectivity } from './nativeConnectivity';
 import { nativeFileStore } from './nativeFileStore';
 import { nativeFileUploader } from './nativeFileUploader';
 import { nativeHaptics } from './nativeHaptics';
+import { NativeHtmlView } from './NativeHtmlView';
 import { nativeImageDecoder } from './nativeImageDecoder';
 import { nativeImagePicker } from './nativeImagePicker';
 import { nativeKeyValueStore } from './nativeKeyValueStore';
 import { nativeLocation } from './nativeLocation';
+import { nativeMapAssets } from './nativeMapAssets';
 import { nativePasskeys } from './nativePasskeys';
 import { nativeSecureStore } from './nativeSecureStore';
 import { nativeSharing } from './nativeSharing';
@@ -38,6 +40,8 @@ export function createNativeAdapters(): Adapters {
     imageDecoder: nativeImageDecoder,
     viewCapture: nativeViewCapture,
     sharing: nativeSharing,
+    mapAssets: nativeMapAssets,
+    HtmlView: NativeHtmlView,
     DateTimePicker: isIos ? IosDateTimePicker : AndroidDateTimePicker,
     OptionPicker: isIos ? IosOptionPicker : AndroidOptionPicker,
   };

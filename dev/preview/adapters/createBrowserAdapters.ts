@@ -2,8 +2,10 @@ import type { Adapters } from '../../../app/src/types/adapters';
 import { BrowserDateTimePicker } from '../pickers/BrowserDateTimePicker';
 import { BrowserOptionPicker } from '../pickers/BrowserOptionPicker';
 import { browserFileStore } from './browserFileStore';
+import { BrowserHtmlView } from './BrowserHtmlView';
 import { browserImageDecoder, browserImagePicker } from './browserImages';
 import { browserLocation } from './browserLocation';
+import { createBrowserMapAssets } from './browserMapAssets';
 import { browserConnectivity, browserFileUploader } from './browserNetwork';
 import { browserPasskeys } from './browserPasskeys';
 import { browserSharing } from './browserSharing';
@@ -29,6 +31,8 @@ export function createBrowserAdapters(): Adapters {
     imageDecoder: browserImageDecoder,
     viewCapture: createBrowserViewCapture(),
     sharing: browserSharing,
+    mapAssets: createBrowserMapAssets(),
+    HtmlView: BrowserHtmlView,
     DateTimePicker: BrowserDateTimePicker,
     OptionPicker: BrowserOptionPicker,
   };
