@@ -1,0 +1,23 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import designTokens from '../../config/designTokens.json';
+import { useTheme } from '../../hooks/useTheme';
+
+/** Covers the map's area in the colour of the sea, while there is no map to show. */
+export function MapPlaceholder({ message }: { message: string }): ReactNode {
+  const { colorScheme } = useTheme();
+  return (
+    <View
+      className="absolute inset-0 items-center justify-center gap-1 px-4"
+      style={{ backgroundColor: designTokens.mapColors[colorScheme].sea }}
+    >
+      <Icon icon={MapIcon} size={28} />
+      <AppText variant="subtitle" font="semibold" color="primary" className="text-center">
+        {message}
+      </AppText>
+    </View>
+  );
+}

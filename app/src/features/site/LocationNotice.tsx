@@ -1,0 +1,28 @@
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { useAdapters } from '../../hooks/useAdapters';
+import type { DeviceLocation } from './useDeviceLocation';
+
+/** Explains why "Go to my position" did not move the map. */
+export function LocationNotice({ location }: { location: DeviceLocation }): ReactNode {
+  const { t } = useTranslation();
+  const { system } = useAdapters();
+  const { status, isRequestedByUser } = location;
+  if (!isRequestedByUser || status === 'locating' || status === 'located') {
+    return null;
+  }
+  const settingsAction = {
+    label: t('site.location.openSettings'),
+    onPress: (): void => void system.openAppSettings(),
+  };
+  return (
+    <Notice
+      tone="warning"
+      icon={LocateOff}
+      message={t(`site.location.${status}`)}
+      action={status === 'denied' ? settingsAction : undefined}
+    />
+  );
+}

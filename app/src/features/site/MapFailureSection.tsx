@@ -1,0 +1,36 @@
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { GeometryTypeControl } from './GeometryTypeControl';
+import type { SiteEditor } from './useSiteEditor';
+
+interface MapFailureSectionProps {
+  editor: SiteEditor;
+  onRetry: () => void;
+}
+
+/** Replaces SiteMapSection after the map has failed. */
+export function MapFailureSection({ editor, onRetry }: MapFailureSectionProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="gap-3 px-4 py-3">
+      <GeometryTypeControl editor={editor} />
+      <Notice
+        tone="warning"
+        message={t('site.map.failed')}
+        action={{ label: t('common.tryAgain'), onPress: onRetry }}
+      />
+      {editor.site.geometryType !== 'manual' && (
+        <Button
+          variant="outline"
+          icon={PencilLine}
+          label={t('site.map.enterByHand')}
+          onPress={() => editor.selectGeometryType('manual')}
+        />
+      )}
+    </View>
+  );
+}
