@@ -10,6 +10,10 @@ import type { ConnectivityStore, DeviceContext } from './deviceContext';
 import { createDraftService, type DraftService } from './draftService';
 import { requireScope, type OwnerScope, type ScopeStore } from './ownerScope';
 import { createPasskeyService, type PasskeyService } from './passkeyService';
+import {
+  createPhotoImportService,
+  type PhotoImportService,
+} from './photoImport/photoImportService';
 import { createPhotoService, type PhotoService } from './photoService';
 import { createSessionService, type SessionService } from './session/sessionService';
 import { createSurveyService, type SurveyService } from './surveyService';
@@ -29,6 +33,7 @@ export interface Services {
   drafts: DraftService;
   sync: SyncService;
   photos: PhotoService;
+  photoImport: PhotoImportService;
   /** Registers the background task synchronously, and resolves after the first sync. */
   startServices(): Promise<void>;
   /** Aborts every request and timer, and resolves when nothing more will be written. */
@@ -115,6 +120,7 @@ export function createServices(options: ServicesOptions): Services {
     surveys,
     drafts,
     photos: createPhotoService(adapters.fileStore, scopeStore),
+    photoImport: createPhotoImportService({ adapters, scopeStore, surveys, drafts }),
     startServices,
     stopServices,
   };
