@@ -1,5 +1,6 @@
 import { SignInPage } from '../pages/SignInPage';
 import { captureState } from '../support/captureState';
+import { startWithExpiredSession } from '../support/expiredSession';
 import { expect, test } from '../support/fixtures';
 import { createEmailAddress, ServerAccount } from '../support/ServerAccount';
 import { addVirtualAuthenticator } from '../support/virtualAuthenticator';
@@ -70,4 +71,11 @@ test('first sign-in', async ({ page }) => {
   await signIn.submitName('Maya Reef');
   await expect(page.getByRole('button', { name: 'Add a passkey' })).toBeVisible();
   await captureState(page, 'sign-in-passkey-offer');
+});
+
+test('expired session', async ({ page, account }) => {
+  await startWithExpiredSession(page, account);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByRole('heading', { name: 'Welcome back.' })).toBeVisible();
+  await captureState(page, 'sign-in-expired-session');
 });

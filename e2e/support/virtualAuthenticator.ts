@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 export async function addVirtualAuthenticator(page: Page) {
   const session = await page.context().newCDPSession(page);
   await session.send('WebAuthn.enable');
-  const { authenticatorId } = await session.send('WebAuthn.addVirtualAuthenticator', {
+  await session.send('WebAuthn.addVirtualAuthenticator', {
     options: {
       protocol: 'ctap2',
       transport: 'internal',
@@ -13,10 +13,4 @@ export async function addVirtualAuthenticator(page: Page) {
       isUserVerified: true,
     },
   });
-  return {
-    /** With false, each ceremony ends as if the user had cancelled it. */
-    async setUserVerified(isUserVerified: boolean) {
-      await session.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified });
-    },
-  };
 }

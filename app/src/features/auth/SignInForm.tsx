@@ -15,6 +15,9 @@ import { parseEmailAddress } from '../../models/auth/signInInput';
 import { ErrorNotice } from '../errors/ErrorNotice';
 import { isConnectionError, useIsServerUnreachable } from './useIsServerUnreachable';
 
+// A typical address stays visible in full on a small phone.
+const MAX_ADDRESS_SCALE = 1.4;
+
 interface SignInFormProps {
   initialEmail: string;
   offlineMessage: string;
@@ -82,6 +85,7 @@ export function SignInForm({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
+        maxFontSizeMultiplier={MAX_ADDRESS_SCALE}
         onChangeText={(text) => {
           setEmailText(text);
           setIsSubmitted(false);

@@ -4,10 +4,10 @@ import Svg, { Path } from 'react-native-svg';
 import { GradientFill } from '../../components/GradientFill';
 import designTokens from '../../config/designTokens.json';
 
-/** Open water with two rays of sunlight. Fills its parent, behind later siblings. */
+/** A gradient that ends in brand-deep, and two light rays. Fills its parent. */
 export function WelcomeBackdrop(): ReactNode {
   return (
-    <View aria-hidden className="absolute inset-0 bg-brand-deep">
+    <View aria-hidden className="absolute inset-0">
       <View className="h-2/3">
         <GradientFill gradient="welcome" direction="vertical" />
       </View>

@@ -5,7 +5,7 @@ import { TurtleShape } from '../../components/illustrations/TurtleShape';
 import designTokens from '../../config/designTokens.json';
 
 const { brandColors } = designTokens;
-const MIN_HEIGHT = 72;
+const MIN_HEIGHT = 96;
 const MAX_HEIGHT = 280;
 
 /** Takes the height that the text and form leave, and is omitted below MIN_HEIGHT. */
@@ -14,7 +14,7 @@ export function WelcomeIllustration(): ReactNode {
   return (
     <View
       aria-hidden
-      className="grow"
+      className="min-h-4 grow"
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
       {height >= MIN_HEIGHT && (

@@ -13,6 +13,8 @@ import { WelcomeIllustration } from './WelcomeIllustration';
 
 // Room between the caret and the keyboard for the field's error and the main button.
 const CARET_CLEARANCE = 140;
+// Keeps the form within the first screenful of a small phone.
+const MAX_MESSAGE_SCALE = 1.3;
 
 interface WelcomeLayoutProps {
   title: string;
@@ -34,7 +36,7 @@ export function WelcomeLayout({
   const isFocused = useIsFocused();
 
   return (
-    <View className="flex-1" style={{ paddingTop: insets.top }}>
+    <View className="flex-1 bg-brand-deep" style={{ paddingTop: insets.top }}>
       {isFocused && <StatusBar style="light" />}
       <WelcomeBackdrop />
       <ScreenScrollView
@@ -54,7 +56,7 @@ export function WelcomeLayout({
           <AppText role="heading" variant="display" color="white" className="max-w-[272px]">
             {title}
           </AppText>
-          <AppText color="pale" className="pt-2">
+          <AppText color="pale" maxFontSizeMultiplier={MAX_MESSAGE_SCALE} className="pt-2">
             {message}
           </AppText>
         </View>
