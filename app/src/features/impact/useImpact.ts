@@ -21,6 +21,8 @@ export function useImpact(): ImpactState {
     queryKey,
     queryFn: fetchSummary,
     enabled: isSignedIn && isOnline,
+    // In the default mode, a pull-to-refresh while offline would never settle.
+    networkMode: 'always',
   });
   const storageQuery = useQuery({
     queryKey: ['stored', ...queryKey],

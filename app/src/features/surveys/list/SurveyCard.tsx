@@ -1,17 +1,39 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AppText } from '../../../components/AppText';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { Touchable } from '../../../components/Touchable';
 import type { SurveyRecord } from '../../../models/survey/surveyRecord';
-import { StatusBadge } from '../../sync/StatusBadge';
+import { countItemsByMaterial } from '../../../models/survey/surveySummary';
+import { MaterialBar } from '../../catalog/MaterialBar';
+import { FailureNotice } from '../../sync/FailureNotice';
+import { PhotoProgress } from '../../sync/PhotoProgress';
+import { ResumeDraftButton } from './ResumeDraftButton';
+import { SurveyCardSummary } from './SurveyCardSummary';
 
-export function SurveyCard({ record }: { record: SurveyRecord }): ReactNode {
-  const { t } = useTranslation();
-  const siteName = record.status === 'draft' ? record.draft.site.name : record.survey.siteName;
+export const SurveyCard = memo(function SurveyCard({
+  record,
+}: {
+  record: SurveyRecord;
+}): ReactNode {
   return (
-    <Card testID="survey-card" className="mx-4 mt-3 flex-row justify-between">
-      <AppText variant="heading">{siteName || t('surveys.unnamedSite')}</AppText>
-      <StatusBadge status={record.status} />
+    <Card isFlush testID="survey-card">
+      <Touchable
+        onPress={() => router.navigate(`/surveys/${record.id}`)}
+        contentClassName="gap-3 p-3.5"
+      >
+        <SurveyCardSummary record={record} />
+        {record.status === 'uploading' && <PhotoProgress surveyId={record.id} />}
+        {record.status === 'submitted' && (
+          <MaterialBar counts={countItemsByMaterial(record.survey)} />
+        )}
+      </Touchable>
+      {record.status === 'draft' && <ResumeDraftButton draft={record.draft} />}
+      {record.status === 'failed' && (
+        <View className="px-3.5 pb-3.5">
+          <FailureNotice key={record.nextAttemptAt} record={record} />
+        </View>
+      )}
     </Card>
   );
-}
+});

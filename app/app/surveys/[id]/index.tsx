@@ -1,0 +1,1 @@
+export { SurveyDetailScreen as default } from '../../../src/screens/surveys/SurveyDetailScreen';

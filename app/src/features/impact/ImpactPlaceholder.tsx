@@ -1,0 +1,38 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IllustratedMessage } from '../../components/IllustratedMessage';
+import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import type { ImpactStatus } from './useImpact';
+import { WaitingNotice } from './WaitingNotice';
+
+interface ImpactPlaceholderProps {
+  status: ImpactStatus;
+  onRetry: () => void;
+}
+
+/** Shown while there are no totals, not even stored ones. */
+export function ImpactPlaceholder({ status, onRetry }: ImpactPlaceholderProps): ReactNode {
+  const { t } = useTranslation();
+  if (status === 'updating' || status === 'current') {
+    return (
+      <Skeleton label={t('impact.loading')}>
+        <SkeletonBlock className="h-56 rounded-sheet" />
+        <SkeletonBlock className="h-28 rounded-card" />
+        <SkeletonBlock className="h-64 rounded-card" />
+      </Skeleton>
+    );
+  }
+  const retryAction = { label: t('common.tryAgain'), icon: RotateCw, onPress: onRetry };
+  return (
+    <>
+      <WaitingNotice />
+      <IllustratedMessage
+        illustration={status === 'failed' ? 'error' : 'offline'}
+        title={t(`impact.unavailable.${status}.title`)}
+        message={t(`impact.unavailable.${status}.message`)}
+        action={status === 'failed' ? retryAction : undefined}
+      />
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { IllustratedMessage } from '../../../components/IllustratedMessage';
+import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { useSurveyStorageState } from '../../../hooks/useSurveyStorageState';
+import { useSyncActivity } from '../../../hooks/useSyncActivity';
+import { useWizardLauncher } from '../../wizard/useWizardLauncher';
+
+const SKELETON_CARD_COUNT = 5;
+
+function SkeletonCards({ label }: { label: string }): ReactNode {
+  return (
+    <Skeleton label={label}>
+      <SkeletonBlock className="mx-1 mt-1.5 h-3 w-28 rounded-full" />
+      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+        <Card key={index} isFlush className="flex-row items-center gap-3 p-3.5">
+          <SkeletonBlock className="h-14 w-14 rounded-field" />
+          <View className="flex-1 gap-2.5">
+            <SkeletonBlock className="h-4 w-3/5 rounded-full" />
+            <SkeletonBlock className="h-3 w-4/5 rounded-full" />
+          </View>
+          <SkeletonBlock className="h-6 w-20 self-start rounded-full" />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
+/** Shown while the list has no row. */
+export function SurveyListPlaceholder({ isSearching }: { isSearching: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { startSurvey } = useWizardLauncher();
+  const { isLoading } = useSurveyStorageState();
+  const { isRestoring } = useSyncActivity();
+
+  if (isLoading || isRestoring) {
+    return (
+      <SkeletonCards label={isRestoring ? t('sync.status.restoring') : t('surveys.loading')} />
+    );
+  }
+  return isSearching ? (
+    <IllustratedMessage
+      size="small"
+      illustration="search"
+      title={t('surveys.search.noMatchTitle')}
+      message={t('surveys.search.noMatchMessage')}
+    />
+  ) : (
+    <IllustratedMessage
+      illustration="turtle"
+      title={t('surveys.empty.title')}
+      message={t('surveys.empty.message')}
+      action={{ label: t('surveys.empty.action'), icon: Plus, onPress: startSurvey }}
+    />
+  );
+}
