@@ -10,13 +10,14 @@ function getCurrentPosition(): Promise<DevicePosition> {
   });
 }
 
-/** A browser prompts only when a position is requested; timeout 0 skips the wait for a fix. */
-function requestPermission(): Promise<boolean> {
+async function requestPermission(): Promise<boolean> {
+  const { state } = await navigator.permissions.query({ name: 'geolocation' });
+  if (state !== 'prompt') return state === 'granted';
+  // A browser prompts only when a position is requested.
   return new Promise((resolve) => {
     navigator.geolocation.getCurrentPosition(
       () => resolve(true),
       (error) => resolve(error.code !== error.PERMISSION_DENIED),
-      { timeout: 0 },
     );
   });
 }
