@@ -11,7 +11,7 @@ interface ModalWindowProps {
 
 /**
  * A transparent, edge-to-edge window that is open while mounted. iOS presents one modal per parent,
- * so a second one must be rendered among the first one's children.
+ * so a second one must be rendered among the first one's children, and must close before it does.
  */
 export function ModalWindow({ label, onDismiss, children }: ModalWindowProps): ReactNode {
   return (

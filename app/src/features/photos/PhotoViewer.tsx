@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ import { IconButton } from '../../components/IconButton';
 import { ModalWindow } from '../../components/ModalWindow';
 import { ColorSchemeContext } from '../../providers/ColorSchemeContext';
 import { PhotoPage } from './PhotoPage';
-import { RemovePhotoButton } from './RemovePhotoButton';
+import { RemovalPrompt } from './RemovalPrompt';
 
 interface PhotoViewerProps {
   surveyId: string;
@@ -35,6 +36,7 @@ export function PhotoViewer({
   const { top, bottom } = useSafeAreaInsets();
   const listRef = useRef<FlatList<string>>(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
+  const [isRemoving, setIsRemoving] = useState(false);
   const shownPhotoId = photoIds[pageIndex];
 
   const getPageLabel = (index: number): string =>
@@ -68,8 +70,13 @@ export function PhotoViewer({
             />
             <View className="absolute inset-x-0 flex-row justify-between p-4" style={{ top }}>
               <IconButton icon={X} label={t('common.close')} onPress={onDismiss} />
-              {onRemove && shownPhotoId !== undefined && (
-                <RemovePhotoButton onRemove={() => onRemove(shownPhotoId)} />
+              {onRemove && (
+                <IconButton
+                  icon={Trash2}
+                  color="danger"
+                  label={t('photos.removal.action')}
+                  onPress={() => setIsRemoving(true)}
+                />
               )}
             </View>
             <View className="absolute inset-x-0 flex-row items-center gap-3 p-4" style={{ bottom }}>
@@ -89,6 +96,14 @@ export function PhotoViewer({
                 onPress={() => listRef.current?.scrollToIndex({ index: pageIndex + 1 })}
               />
             </View>
+            {isRemoving && shownPhotoId !== undefined && (
+              <View className="absolute inset-x-0 p-4" style={{ bottom }}>
+                <RemovalPrompt
+                  onConfirm={() => onRemove?.(shownPhotoId)}
+                  onCancel={() => setIsRemoving(false)}
+                />
+              </View>
+            )}
           </View>
         </GestureHandlerRootView>
       </ModalWindow>

@@ -1,4 +1,5 @@
 import itemTypes from '../../generated/itemTypeTexts.json';
+import taxa from '../../generated/taxonNames.json';
 import account from './account.json';
 import auth from './auth.json';
 import catalog from './catalog.json';
@@ -38,4 +39,5 @@ export const englishTexts = {
   wildlife,
   wizard,
   itemTypes,
+  taxa,
 };
