@@ -17,7 +17,7 @@ import { waitUntil } from './waitUntil';
 
 export function listExpectedSurveys(model: Model): (ExpectedSurvey & { id: string })[] {
   return [...model.submittedSurveys]
-    .filter(([id]) => !model.deletedIds.has(id))
+    .filter(([id]) => !model.deletions.has(id))
     .map(([id, survey]) => ({ id, ...survey }));
 }
 

@@ -19,7 +19,7 @@ export const addRequestFault: Command = (phone, { random }) => {
     ]),
     route: random.pickItem(['', '', 'PUT', 'POST /surveys', 'DELETE', 'POST /auth']),
     skipCount: random.getInteger(3),
-    count: 1 + random.getInteger(3),
+    count: 1 + random.getInteger(4),
   });
 };
 

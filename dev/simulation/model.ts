@@ -11,7 +11,8 @@ export interface ExpectedSurvey {
 /** What the users have done. It knows nothing of queues, retries or faults. */
 export interface Model {
   submittedSurveys: Map<string, ExpectedSurvey>;
-  deletedIds: Set<string>;
+  /** The phone on which each survey was deleted, by survey id. */
+  deletions: Map<string, SimulatedPhone>;
 }
 
 export interface SimulationServer {

@@ -1,12 +1,12 @@
-// Runs the model-based simulation against Django and PostgreSQL, one seed after another.
+// Runs the model-based simulation against Django and PostgreSQL.
 // Usage: npm run soak -- [--faults 10000] [--seed 1]
 import { parseArgs } from 'node:util';
 import { runScript } from '../scripts/childProcesses';
 import { startDjangoServer } from './djangoServer';
 import { runSimulation, type SimulationResult } from './runSimulation';
 
-const DATABASE_NAME = 'clearfathom_soak_e2e';
-const API_PORT = 8131;
+// Seeds run in parallel, each on an API process and a database that no other seed is using.
+const API_PORTS = [8131, 8132, 8133, 8134];
 const STEPS_PER_SEED = 400;
 
 function printSummary(results: SimulationResult[]): void {
@@ -32,18 +32,29 @@ runScript(async () => {
       seed: { type: 'string', default: '1' },
     },
   });
-  const server = await startDjangoServer(DATABASE_NAME, API_PORT);
   const results: SimulationResult[] = [];
-  let requestFaultCount = 0;
-  try {
-    for (let seed = Number(values.seed); requestFaultCount < Number(values.faults); seed += 1) {
-      console.log(`Seed ${seed}, after ${requestFaultCount} request faults`);
-      const result = await runSimulation(server, seed, STEPS_PER_SEED);
-      results.push(result);
-      requestFaultCount += result.requestFaults.length;
+  const failedSeeds: number[] = [];
+  let nextSeed = Number(values.seed);
+  let faultCount = 0;
+
+  async function runSeeds(port: number): Promise<void> {
+    const server = await startDjangoServer(`clearfathom_soak_${port}_e2e`, port);
+    while (faultCount < Number(values.faults) && failedSeeds.length === 0) {
+      const seed = nextSeed++;
+      try {
+        const result = await runSimulation(server, seed, STEPS_PER_SEED);
+        results.push(result);
+        faultCount += result.requestFaults.length + result.otherFaults.length;
+        console.log(`Seed ${seed} passed; ${faultCount} faults so far`);
+      } catch (error) {
+        failedSeeds.push(seed);
+        console.error(`Seed ${seed} failed`, error);
+      }
     }
-  } finally {
     await server.stopServer();
   }
+
+  await Promise.all(API_PORTS.map(runSeeds));
+  if (failedSeeds.length > 0) throw new Error(`Failed seeds: ${failedSeeds.join(', ')}`);
   printSummary(results);
 });

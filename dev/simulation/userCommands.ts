@@ -38,11 +38,14 @@ export const retrySurvey: Command = (phone, { random }) => {
   if (record) void phone.services.surveys.retrySurvey(record.id);
 };
 
+/** Prefers the last survey submitted, whose requests are the most likely to be in flight. */
 export const deleteSurvey: Command = async (phone, { model, random }) => {
-  const record = random.pickItem(phone.records);
-  if (!record) return;
-  await phone.services.surveys.deleteSurvey(record.id);
-  model.deletedIds.add(record.id);
+  const { surveys } = phone.services;
+  const ids = [...model.submittedSurveys.keys()].filter(surveys.getRecord);
+  const id = random.getInteger(3) > 0 ? ids.at(-1) : random.pickItem(ids);
+  if (id === undefined) return;
+  await surveys.deleteSurvey(id);
+  model.deletions.set(id, phone);
 };
 
 export const refreshSurveys: Command = (phone) => void phone.services.sync.refreshSurveys();

@@ -5,3 +5,12 @@ export class StorageError extends Error {
     this.name = 'StorageError';
   }
 }
+
+/** Converts the rejection of an adapter's write. valueName says what was being written. */
+export async function checkWrite(write: Promise<void>, valueName: string): Promise<void> {
+  try {
+    await write;
+  } catch (error) {
+    throw new StorageError(`Cannot store ${valueName}`, error);
+  }
+}

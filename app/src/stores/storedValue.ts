@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import type { KeyValueStore } from '../types/adapters/storage';
 import { getOwnerKeyPrefix } from './ownerData';
+import { checkWrite } from './storageError';
 import { createVersionedJson } from './versionedJson';
 
 export interface StoredValueOptions<Value> {
@@ -15,6 +16,7 @@ export interface StoredValueOptions<Value> {
 export interface StoredValue<Value> {
   /** Resolves to null when the value is absent, unreadable, or of another schemaVersion. */
   readValue(): Promise<Value | null>;
+  /** Rejects with a StorageError. */
   writeValue(value: Value): Promise<void>;
   removeValue(): Promise<void>;
 }
@@ -27,7 +29,7 @@ export function createStoredValue<Value>(
   const { parseValue, serializeValue } = createVersionedJson(schemaVersion, schema);
   return {
     readValue: () => keyValueStore.getItem(key).then(parseValue, () => null),
-    writeValue: (value) => keyValueStore.setItem(key, serializeValue(value)),
+    writeValue: (value) => checkWrite(keyValueStore.setItem(key, serializeValue(value)), key),
     removeValue: () => keyValueStore.removeItems([key]),
   };
 }

@@ -3,6 +3,7 @@ import { noContentSchema, signInSchema } from '../../lib/api/responseSchemas';
 import { createSemaphore } from '../../lib/semaphore';
 import type { ProfileChanges } from '../../models/profile';
 import { eraseOwnerData } from '../../stores/ownerData';
+import { createProfileChangeStorage } from '../../stores/profileChangeStorage';
 import type { Session, SessionState } from '../../stores/sessionStore';
 import type { Profile, SignIn } from '../../types/api';
 import type { DeviceContext } from '../deviceContext';
@@ -49,15 +50,24 @@ export function createSessionService(
     sessionStore.publishSession(null);
   }
 
+  async function savePendingChanges(): Promise<void> {
+    const session = sessionStore.getSession();
+    if (!session?.pendingChanges) return;
+    const changeStorage = createProfileChangeStorage(adapters.keyValueStore, session.profile.id);
+    // A full phone must still be able to sign out.
+    await changeStorage.writeValue(session.pendingChanges).catch(() => undefined);
+  }
+
   async function replaceSession(signIn: SignIn): Promise<void> {
-    const previousSession = sessionStore.getSession();
-    const isSameOwner = previousSession?.profile.id === signIn.profile.id;
-    const pendingChanges = isSameOwner ? previousSession.pendingChanges : null;
+    await savePendingChanges();
+    const changeStorage = createProfileChangeStorage(adapters.keyValueStore, signIn.profile.id);
+    const pendingChanges = await changeStorage.readValue();
     const profile = { ...signIn.profile, ...pendingChanges };
     const session = { profile, pendingChanges, isExpired: false };
     await tokenStorage.queueRevocation();
     await tokenStorage.writeTokens(profile.id, signIn);
     await sessionStore.writeSession(session);
+    await changeStorage.removeValue();
     await scopeStore.getState().scope?.closeScope();
     openSession(session);
   }
@@ -81,7 +91,7 @@ export function createSessionService(
     store: sessionStore.store,
     acceptSignIn,
     restoreSession: () => sessionLock.runTask(restoreSession),
-    signOut: () => sessionLock.runTask(closeSession),
+    signOut: () => sessionLock.runTask(() => savePendingChanges().then(closeSession)),
     getAccessToken: async (refusedToken) => requireScope(scopeStore).getAccessToken(refusedToken),
 
     async sendEmailCode(email, languageTag) {

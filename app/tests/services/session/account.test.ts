@@ -29,6 +29,17 @@ describe('profile changes', () => {
     expect(await fetchProfile(phone)).toMatchObject({ displayName: 'Marisol' });
   });
 
+  it('sends a change made before an offline sign-out at the next sign-in', async () => {
+    const phone = await startTestServices({ isOnline: false });
+    await phone.services.session.updateProfile({ units: 'imperial' });
+    await phone.services.session.signOut();
+
+    await phone.services.session.acceptSignIn(phone.server.createSignIn(TEST_EMAIL));
+    await setOnline(phone, true);
+
+    expect(await fetchProfile(phone)).toMatchObject({ units: 'imperial' });
+  });
+
   it("merges another phone's change with an unsent one", async () => {
     const phone = await startTestServices();
     const otherPhone = await startTestServices({ server: phone.server });
