@@ -13,6 +13,10 @@ export class ImpactPage {
     await this.page.getByRole('tab', { name: 'My Impact' }).click();
   }
 
+  async openShareCard() {
+    await this.content.getByRole('button', { name: 'Share', exact: true }).click();
+  }
+
   /** expectedText is the figure as shown, such as "1,284" or "2.5 kg". */
   async expectUserTotal(name: TotalName, expectedText: string) {
     await expect(this.getCells(name).nth(1)).toHaveText(expectedText);

@@ -18,6 +18,14 @@ export class SurveyDetailPage {
     await this.page.getByRole('button', { name: 'Delete', exact: true }).click();
   }
 
+  async openShareCard() {
+    await this.page.getByRole('button', { name: 'Share survey' }).click();
+  }
+
+  async closeSheet() {
+    await this.page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  }
+
   async navigateBack() {
     await this.page.getByRole('button', { name: 'Back', exact: true }).click();
   }

@@ -11,6 +11,8 @@ import {
   type SurveyRecord,
 } from '../../../models/survey/surveyRecord';
 import { getSurveyDetails } from '../../../models/surveyList/surveyDetails';
+import { PhotoGallery } from '../../photos/PhotoGallery';
+import { WildlifeRecordList } from '../../wildlife/WildlifeRecordList';
 import { useValidationContext } from '../../wizard/useValidationContext';
 import { DebrisCard } from './DebrisCard';
 import { DebrisFreeCard } from './DebrisFreeCard';
@@ -34,6 +36,15 @@ export function SurveyDetailBody({ record }: { record: SurveyRecord }): ReactNod
       <View className="gap-3 px-4 pb-4 pt-3">
         {isWaitingToSend(record) && <SendingState record={record} />}
         {details.debrisFree ? <DebrisFreeCard /> : <DebrisCard details={details} />}
+        {details.wildlifeRecords.length > 0 && (
+          <WildlifeRecordList records={details.wildlifeRecords} />
+        )}
+        {details.photoIds.length > 0 && (
+          <Card>
+            <CardHeader title={t('photos.title')} />
+            <PhotoGallery surveyId={record.id} photoIds={details.photoIds} />
+          </Card>
+        )}
         {details.note !== '' && (
           <Card>
             <CardHeader title={t('surveys.noteTitle')} />

@@ -40,7 +40,7 @@ export function SurveyCardSummary({ record }: { record: SurveyRecord }): ReactNo
   return (
     <>
       <View className="flex-row items-center gap-3">
-        <SurveyThumbnail surveyId={record.id} overview={overview} />
+        <SurveyThumbnail record={record} />
         <View className="flex-1 gap-1">
           <View className="flex-row items-center justify-between gap-2">
             {title}
