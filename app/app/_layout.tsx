@@ -34,6 +34,12 @@ export default function RootLayout(): ReactNode {
       >
         <Stack.Protected guard={profile !== null && !needsOnboarding}>
           <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="surveys/[id]/index" />
+          <Stack.Screen
+            name="surveys/wizard/[draftId]"
+            // The back swipe belongs to the wizard's own stack of steps.
+            options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+          />
           <Stack.Screen name="passkeys" />
         </Stack.Protected>
         <Stack.Protected guard={needsOnboarding}>

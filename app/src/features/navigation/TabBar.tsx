@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -8,11 +7,13 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useWizardLauncher } from '../wizard/useWizardLauncher';
 import { TabButton } from './TabButton';
 
 /** New Survey looks like a tab, but opens the wizard over the tabs. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
+  const { startSurvey } = useWizardLauncher();
 
   function renderTab(routeName: string, icon: LucideIcon, label: string): ReactNode {
     return (
@@ -36,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         icon={CirclePlus}
         label={t('common.tabs.newSurvey')}
         isSelected={false}
-        onPress={() => router.push('/surveys/new')}
+        onPress={startSurvey}
       />
       {renderTab('impact', ChartColumn, t('common.tabs.impact'))}
       {renderTab('account', UserRound, t('common.tabs.account'))}

@@ -29,7 +29,12 @@ export function useUpdateDraft(): (getChanges: DraftUpdate) => void {
   );
 }
 
-/** An empty field is an error only once the user has moved past its step. */
+/**
+ * An empty field is an error only once the user has moved past its step and returned to it. A step
+ * that is covered by another shows none, because the screen reader would announce them.
+ */
 export function useAreErrorsVisible(step: WizardStep): boolean {
-  return useDraftState(({ maxStepIndex }) => maxStepIndex > WIZARD_STEPS.indexOf(step));
+  return useDraftState(
+    ({ draft, maxStepIndex }) => draft.step === step && maxStepIndex > WIZARD_STEPS.indexOf(step),
+  );
 }

@@ -1,5 +1,6 @@
 import type { DebrisCount, ItemTypeId } from '../../types/api';
 import { COUNTABLE_ITEM_TYPE_IDS } from '../catalog/itemTypes';
+import { countItems } from '../survey/surveySummary';
 import type { DebrisDraft } from './draft';
 
 export function getItemCount(debris: DebrisDraft, itemTypeId: ItemTypeId): number {
@@ -30,7 +31,11 @@ export function listDebrisCounts(debris: DebrisDraft): DebrisCount[] {
   return [...catalogCounts, ...otherCounts];
 }
 
+export function countDraftItems(debris: DebrisDraft): number {
+  return countItems({ debrisCounts: listDebrisCounts(debris) });
+}
+
 /** True when marking the site debris-free would discard a count or a weight. */
 export function hasDebrisInput(debris: DebrisDraft): boolean {
-  return listDebrisCounts(debris).length > 0 || debris.totalWeight.text.trim() !== '';
+  return countDraftItems(debris) > 0 || debris.totalWeight.text.trim() !== '';
 }

@@ -4,8 +4,7 @@ import { isLargeArea } from '../geometry/area';
 import type { DecimalSeparator } from '../input/parseNumber';
 import type { SiteFields } from '../site/siteDraft';
 import { validateSite } from '../site/validateSite';
-import { countItems } from '../survey/surveySummary';
-import { listDebrisCounts } from './debrisCounts';
+import { countDraftItems } from './debrisCounts';
 import type { DiveDraft, Draft } from './draft';
 import { parseWeight } from './validateDebris';
 
@@ -34,7 +33,7 @@ export function findDraftWarnings(
 ): DraftWarning[] {
   const site = validateSite(draft.site, decimalSeparator);
   const weight = parseWeight(draft.debris.totalWeight, decimalSeparator);
-  const itemCount = countItems({ debrisCounts: listDebrisCounts(draft.debris) });
+  const itemCount = countDraftItems(draft.debris);
   const warnings: DraftWarning[] = [];
 
   if (site.ok) {

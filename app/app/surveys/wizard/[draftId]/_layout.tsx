@@ -1,0 +1,1 @@
+export { WizardLayout as default } from '../../../../src/screens/wizard/WizardLayout';

@@ -1,0 +1,1 @@
+export { DebrisStepScreen as default } from '../../../../src/screens/wizard/DebrisStepScreen';

@@ -1,0 +1,1 @@
+export { DiveStepScreen as default } from '../../../../src/screens/wizard/DiveStepScreen';

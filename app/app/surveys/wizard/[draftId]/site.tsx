@@ -1,0 +1,1 @@
+export { SiteStepScreen as default } from '../../../../src/screens/wizard/SiteStepScreen';

@@ -1,0 +1,1 @@
+export { WildlifeStepScreen as default } from '../../../../src/screens/wizard/WildlifeStepScreen';

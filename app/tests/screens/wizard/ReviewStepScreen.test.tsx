@@ -1,0 +1,123 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { Draft } from '../../../src/models/draft/draft';
+import { pressControl, renderWizardRoutes } from '../../support/renderWizardRoutes';
+import { buildDraft, buildDraftRecord } from '../../support/surveyFactories';
+
+async function openReview(overrides: Partial<Draft> = {}) {
+  const draft = buildDraft(overrides);
+  const wizard = await renderWizardRoutes(buildDraftRecord({ draft }));
+  await pressControl('Edit survey');
+  return { ...wizard, id: draft.id };
+}
+
+function openReviewWithWeight(text: string) {
+  return openReview({ debris: { ...buildDraft().debris, totalWeight: { text, units: 'metric' } } });
+}
+
+it('summarises each step', async () => {
+  await openReview();
+
+  expect(screen.getByText('Reef · 200 m²')).toBeOnTheScreen();
+  expect(screen.getByText('45 min · 5–12 m · 2 participants')).toBeOnTheScreen();
+  expect(screen.getByText('12 items · 2.5 kg')).toBeOnTheScreen();
+  expect(screen.getByText('No animals reported')).toBeOnTheScreen();
+});
+
+it('opens the weight field from its error', async () => {
+  await openReviewWithWeight('1,250');
+
+  await pressControl('Total weight: Did you mean 1250 or 1.25? Type it that way.');
+
+  expect(await screen.findByDisplayValue('1,250')).toBeOnTheScreen();
+});
+
+it('blocks Submit on an error', async () => {
+  const { getRecord, adapters } = await openReviewWithWeight('1,250');
+
+  await pressControl('Submit');
+
+  expect(getRecord()?.status).toBe('draft');
+  expect(adapters.haptics.playedKinds).toEqual(['error']);
+});
+
+it('submits despite a warning', async () => {
+  const { getRecord } = await openReviewWithWeight('2500');
+  expect(
+    screen.getByText('That is heavy for this many items. Check the weight.'),
+  ).toBeOnTheScreen();
+
+  await pressControl('Submit');
+
+  expect(getRecord()?.status).toBe('queued');
+});
+
+it('confirms a Submit with the item total and a haptic', async () => {
+  const { adapters } = await openReview();
+
+  await pressControl('Submit');
+
+  expect(screen.getByText('12 items out of the ocean')).toBeOnTheScreen();
+  expect(adapters.haptics.playedKinds).toEqual(['success']);
+});
+
+it('queues one revision on a double tap', async () => {
+  const { getRecord } = await openReview();
+  const submitButton = screen.getByText('Submit');
+
+  await act(async () => {
+    fireEvent.press(submitButton);
+    fireEvent.press(submitButton);
+  });
+
+  expect(getRecord()).toMatchObject({ status: 'queued', survey: { revision: 1 } });
+});
+
+it('shows a storage error and keeps the form', async () => {
+  const { adapters, getRecord } = await openReview();
+  adapters.keyValueStore.isFull = true;
+  adapters.fileStore.isFull = true;
+
+  await pressControl('Submit');
+
+  expect(screen.getByText(/^Not saved. Free up space/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
+  expect(getRecord()?.status).toBe('draft');
+});
+
+describe('Submit while a photo is being resized', () => {
+  async function submitDuringResize() {
+    const wizard = await openReview();
+    let finishResize = () => {};
+    let failResize = () => {};
+    const imageSize = new Promise<{ width: number; height: number }>((resolve, reject) => {
+      finishResize = () => resolve({ width: 4032, height: 3024 });
+      failResize = () => reject(new Error('Cannot decode the image'));
+    });
+    const uri = wizard.adapters.fileStore.createTemporaryFile('image');
+    wizard.adapters.imageDecoder.imageSizes.set(uri, imageSize);
+    wizard.adapters.imagePicker.queueResult({ kind: 'picked', uris: [uri] });
+    await pressControl('Library');
+    await pressControl('Submit');
+    return { ...wizard, finishResize, failResize };
+  }
+
+  it('waits for the photo and includes it', async () => {
+    const { getRecord, finishResize } = await submitDuringResize();
+
+    await act(async () => finishResize());
+
+    expect(getRecord()).toMatchObject({
+      status: 'queued',
+      survey: { photoIds: [expect.any(String)] },
+    });
+  });
+
+  it('stops when the photo cannot be imported', async () => {
+    const { getRecord, failResize } = await submitDuringResize();
+
+    await act(async () => failResize());
+
+    expect(getRecord()?.status).toBe('draft');
+    expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
+  });
+});
