@@ -1,15 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { ModalWindow } from './ModalWindow';
 import { Notice } from './Notice';
 
-const MAX_HEIGHT_FRACTION = 0.8;
+const MAX_HEIGHT_FRACTION = 0.85;
+const COMPACT_MARGIN = 12;
 
 interface ConfirmDialogProps {
   icon: LucideIcon;
@@ -24,7 +26,7 @@ interface ConfirmDialogProps {
   error?: string;
   onConfirm: () => void;
   onCancel: () => void;
-  /** Notices, shown below the message. */
+  /** Notices, shown above the message. */
   children?: ReactNode;
 }
 
@@ -44,7 +46,11 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+
+  // While an input has focus, a ScrollView spends the first tap on dismissing the keyboard.
+  useEffect(() => Keyboard.dismiss(), []);
 
   function handleDismiss(): void {
     if (!isConfirming) {
@@ -54,33 +60,39 @@ export function ConfirmDialog({
 
   return (
     <ModalWindow label={title} onDismiss={handleDismiss}>
-      <Dialog visible onDismiss={handleDismiss}>
-        <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
-          <View className="gap-3 px-5 pb-5">
-            <IconTile icon={icon} tone={tone} size="large" />
-            <AppText role="heading" variant="title">
-              {title}
-            </AppText>
-            <AppText color="muted">{message}</AppText>
-            {children}
-            {error !== undefined && <Notice tone="danger" message={error} />}
-            <View className="gap-2 pt-2">
-              <Button
-                label={confirmLabel}
-                variant={tone}
-                isLoading={isConfirming}
-                isDisabled={isConfirmDisabled}
-                onPress={onConfirm}
-              />
-              <Button
-                label={cancelLabel ?? t('common.cancel')}
-                variant="outline"
-                isDisabled={isConfirming}
-                onPress={onCancel}
-              />
+      <Dialog
+        visible
+        onDismiss={handleDismiss}
+        style={isCompact && { marginHorizontal: COMPACT_MARGIN }}
+      >
+        <View style={{ maxHeight }}>
+          <ScrollView alwaysBounceVertical={false} persistentScrollbar>
+            <View className="gap-3 px-5 pb-2">
+              {!isCompact && <IconTile icon={icon} tone={tone} size="large" />}
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+              {error !== undefined && <Notice tone="danger" message={error} />}
+              {children}
+              <AppText color="muted">{message}</AppText>
             </View>
+          </ScrollView>
+          <View className="gap-2 px-5 pb-5 pt-3">
+            <Button
+              label={confirmLabel}
+              variant={tone}
+              isLoading={isConfirming}
+              isDisabled={isConfirmDisabled}
+              onPress={onConfirm}
+            />
+            <Button
+              label={cancelLabel ?? t('common.cancel')}
+              variant="outline"
+              isDisabled={isConfirming}
+              onPress={onCancel}
+            />
           </View>
-        </ScrollView>
+        </View>
       </Dialog>
     </ModalWindow>
   );
