@@ -80,7 +80,7 @@ test('sign-out', async ({ page, context }) => {
   const wizard = new WizardPage(page);
   await accountPage.openRow('Sign out');
   await captureState(page, 'account-sign-out');
-  await accountPage.pressDialogButton('Stay signed in');
+  await accountPage.pressDialogButton('Cancel');
 
   await context.setOffline(true);
   await wizard.logSurvey();

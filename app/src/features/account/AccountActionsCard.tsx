@@ -28,9 +28,7 @@ export function AccountActionsCard({ email }: { email: string }): ReactNode {
         onPress={() => setIsDeletionOpen(true)}
       />
       {isSignOutOpen && <SignOutDialog email={email} onCancel={() => setIsSignOutOpen(false)} />}
-      {isDeletionOpen && (
-        <DeleteAccountDialog email={email} onCancel={() => setIsDeletionOpen(false)} />
-      )}
+      {isDeletionOpen && <DeleteAccountDialog onCancel={() => setIsDeletionOpen(false)} />}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AuthenticatorError, type CeremonyOutcome } from '../../services/passkeyService';
 import { ErrorNotice } from '../errors/ErrorNotice';
 
@@ -10,12 +10,11 @@ interface AddPasskeyNoticeProps {
   error: Error | null;
 }
 
-/** The result of the last registration ceremony, if there was one. */
+/** Explains a cancelled or failed registration, and announces a completed one. */
 export function AddPasskeyNotice({ outcome, error }: AddPasskeyNoticeProps): ReactNode {
   const { t } = useTranslation();
-  if (outcome === 'completed') {
-    return <Notice tone="primary" icon={CircleCheck} message={t('account.passkeys.added')} />;
-  }
+  useAnnouncement(outcome === 'completed' ? t('account.passkeys.added') : undefined);
+
   if (outcome === 'cancelled') {
     return <Notice tone="primary" message={t('account.passkeys.cancelled')} />;
   }

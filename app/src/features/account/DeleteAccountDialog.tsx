@@ -1,24 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
-import Download from 'lucide-react-native/icons/download';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
+import { useCountdown } from '../../hooks/useCountdown';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { ErrorNotice } from '../errors/ErrorNotice';
 
-interface DeleteAccountDialogProps {
-  email: string;
-  onCancel: () => void;
-}
+// The confirm button can open under the finger, where a double tap would press it.
+const CONFIRM_DELAY_SECONDS = 1;
 
-export function DeleteAccountDialog({ email, onCancel }: DeleteAccountDialogProps): ReactNode {
+export function DeleteAccountDialog({ onCancel }: { onCancel: () => void }): ReactNode {
   const { t } = useTranslation();
   const { session } = useServices();
   const isOnline = useIsOnline();
+  const remainingDelaySeconds = useCountdown(CONFIRM_DELAY_SECONDS);
   const deletion = useMutation({ mutationFn: session.deleteAccount });
 
   return (
@@ -26,20 +25,18 @@ export function DeleteAccountDialog({ email, onCancel }: DeleteAccountDialogProp
       icon={Trash2}
       tone="danger"
       title={t('account.deletion.title')}
-      message={t('account.deletion.message', { email })}
+      message={t('account.deletion.message')}
       confirmLabel={t('account.deletion.confirm')}
-      cancelLabel={t('account.deletion.cancel')}
       isConfirming={deletion.isPending}
-      isConfirmDisabled={!isOnline}
+      isConfirmDisabled={!isOnline || remainingDelaySeconds > 0}
       onConfirm={deletion.mutate}
       onCancel={onCancel}
     >
       {isOnline ? (
-        <Notice tone="primary" icon={Download} message={t('account.deletion.exportHint')} />
+        <ErrorNotice error={deletion.error} />
       ) : (
         <Notice tone="warning" icon={WifiOff} message={t('account.deletion.offline')} />
       )}
-      <ErrorNotice error={deletion.error} />
     </ConfirmDialog>
   );
 }

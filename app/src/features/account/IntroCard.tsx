@@ -27,7 +27,7 @@ export function IntroCard({ title, message }: { title: string; message: string }
         {!isCompact && (
           <View aria-hidden>
             <Svg width={104} height={104} viewBox="-90 -90 180 180">
-              <TurtleShape skinColor={brandColors.light} shellColor={brandColors.deep} />
+              <TurtleShape skinColor={brandColors.light} />
             </Svg>
           </View>
         )}

@@ -33,7 +33,6 @@ export function SignOutDialog({ email, onCancel }: SignOutDialogProps): ReactNod
           : t('account.signOut.message')
       }
       confirmLabel={t('account.signOut.action')}
-      cancelLabel={t('account.signOut.cancel')}
       isConfirming={signOut.isPending}
       onConfirm={signOut.mutate}
       onCancel={onCancel}

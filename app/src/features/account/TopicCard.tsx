@@ -1,4 +1,3 @@
-import { cx } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,7 +6,6 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { IconTile } from '../../components/IconTile';
 import type { Tone } from '../../config/theme';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 
 interface Topic {
   icon: LucideIcon;
@@ -18,20 +16,19 @@ interface Topic {
 
 /** A card of titled paragraphs. */
 export function TopicCard({ topics }: { topics: readonly Topic[] }): ReactNode {
-  const isCompact = useIsCompactLayout();
   return (
     <Card isFlush>
       {topics.map(({ icon, tone, title, body }, index) => (
         <Fragment key={title}>
           {index > 0 && <Divider />}
-          <View className={cx('gap-3 p-4', !isCompact && 'flex-row')}>
-            <IconTile icon={icon} tone={tone} />
-            <View className={cx('gap-1', !isCompact && 'flex-1')}>
-              <AppText role="heading" variant="heading">
+          <View className="gap-2 p-4">
+            <View className="flex-row items-center gap-3">
+              <IconTile icon={icon} tone={tone} size="small" />
+              <AppText role="heading" variant="heading" className="flex-1">
                 {title}
               </AppText>
-              <AppText color="muted">{body}</AppText>
             </View>
+            <AppText color="muted">{body}</AppText>
           </View>
         </Fragment>
       ))}

@@ -1,13 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeleteAccountDialog } from '../../../src/features/account/DeleteAccountDialog';
 import { renderWithProviders } from '../../support/renderWithProviders';
 import { buildDraftRecord } from '../../support/surveyFactories';
-import { TEST_EMAIL } from '../../support/testServices';
 
-const dialog = <DeleteAccountDialog email={TEST_EMAIL} onCancel={jest.fn()} />;
+const dialog = <DeleteAccountDialog onCancel={jest.fn()} />;
+
+it('is disabled when it opens, so that a double tap cannot confirm it', async () => {
+  await renderWithProviders(dialog);
+
+  expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
+});
 
 it('is disabled with a reason while offline', async () => {
-  await renderWithProviders(dialog, { isOnline: false });
+  const { adapters } = await renderWithProviders(dialog);
+  await screen.findByRole('button', { name: 'Delete everything', disabled: false });
+
+  act(() => adapters.connectivity.setOnline(false));
 
   expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
   expect(screen.getByText('Connect to delete your account.')).toBeOnTheScreen();
@@ -18,7 +26,9 @@ it('shows a server error and keeps the local surveys', async () => {
   const { server, services } = await renderWithProviders(dialog, { records: [record] });
   server.addFault({ kind: 'serverError' });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Delete everything' }));
+  fireEvent.press(
+    await screen.findByRole('button', { name: 'Delete everything', disabled: false }),
+  );
 
   expect(await screen.findByText(/The server had a problem/)).toBeOnTheScreen();
   expect(services.surveys.getRecord(record.id)?.status).toBe('draft');
