@@ -12,7 +12,7 @@ export class CameraController {
 
   constructor(
     private readonly map: MapLibreMap,
-    private readonly getInsets: () => MapAppearance['insets'],
+    private insets: MapAppearance['insets'],
   ) {
     map.on('resize', () => this.frameTarget());
     map.on('moveend', () => {
@@ -22,6 +22,11 @@ export class CameraController {
     for (const eventType of ['pointerdown', 'wheel']) {
       map.getContainer().addEventListener(eventType, () => this.startGesture(), { passive: true });
     }
+  }
+
+  setInsets(insets: MapAppearance['insets']): void {
+    this.insets = insets;
+    this.frameTarget();
   }
 
   moveCamera(target: CameraTarget): void {
@@ -51,7 +56,7 @@ export class CameraController {
     if (target.kind === 'camera') {
       return target.camera;
     }
-    const { top, right, bottom } = this.getInsets();
+    const { top, right, bottom } = this.insets;
     return this.map.cameraForBounds(calculateBounds(target.positions), {
       maxZoom: target.maxZoom,
       padding: {

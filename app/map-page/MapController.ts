@@ -36,7 +36,7 @@ export class MapController {
     const map = createMap(appearance);
     this.map = map;
     this.formatters = createFormatters(appearance.languageTag, appearance.units);
-    this.camera = new CameraController(map, () => this.appearance.insets);
+    this.camera = new CameraController(map, appearance.insets);
     this.pointHandles = new PointHandles(map, () => this.renderPolygon());
     this.edgeLabels = new EdgeLabels(map);
     document.body.append(this.scaleBar, createElement('attribution', ATTRIBUTION));
@@ -60,6 +60,7 @@ export class MapController {
       case 'setAppearance':
         this.appearance = message.appearance;
         this.formatters = createFormatters(this.appearance.languageTag, this.appearance.units);
+        this.camera.setInsets(this.appearance.insets);
         return this.renderState();
       case 'setOverlay':
         this.overlay = message.overlay;
@@ -109,11 +110,14 @@ export class MapController {
   }
 
   private renderPin(): void {
-    if (this.overlay.pin) {
-      this.pin.setLngLat(this.overlay.pin).addTo(this.map);
-      this.pin.setDraggable(this.overlay.tool === 'pin');
-    } else {
+    if (!this.overlay.pin) {
       this.pin.remove();
+      return;
+    }
+    this.pin.setLngLat(this.overlay.pin).setDraggable(this.overlay.tool === 'pin');
+    // Adding it again would abort a drag.
+    if (!this.pin.getElement().isConnected) {
+      this.pin.addTo(this.map);
     }
   }
 }

@@ -3,6 +3,9 @@ import type { Position } from '../src/types/api';
 import { postPageMessage } from './appChannel';
 import { createElement } from './createElement';
 
+// From further out, a pan that happens to start on a handle would move its point by kilometres.
+const MIN_DRAG_ZOOM = 13;
+
 /** The draggable handle on each point of the polygon. */
 export class PointHandles {
   private readonly markers: Marker[] = [];
@@ -24,7 +27,7 @@ export class PointHandles {
     this.markers.splice(points.length).forEach((marker) => marker.remove());
     points.forEach((point, index) => {
       const marker = (this.markers[index] ??= this.addMarker(point, index));
-      marker.setLngLat(point);
+      marker.setLngLat(point).setDraggable(this.map.getZoom() >= MIN_DRAG_ZOOM);
       marker.getElement().classList.toggle('selected', index === selectedIndex);
     });
   }

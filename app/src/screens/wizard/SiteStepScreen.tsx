@@ -19,12 +19,18 @@ export function SiteStepScreen(): ReactNode {
   const [isMapTouched, setIsMapTouched] = useState(false);
   const { geometryType } = editor.site;
 
+  function retryMap(): void {
+    editor.camera.retainCamera();
+    setIsMapTouched(false);
+    setHasMapFailed(false);
+  }
+
   return (
     <StepScreen step="site" summary={<SiteSummary site={editor.site} />}>
       <StepScrollView isFlush bounces={false} scrollEnabled={hasMapFailed || !isMapTouched}>
         <FieldAnchor fields={['area', 'transectPosition']}>
           {hasMapFailed ? (
-            <MapFailureSection editor={editor} onRetry={() => setHasMapFailed(false)} />
+            <MapFailureSection editor={editor} onRetry={retryMap} />
           ) : (
             <SiteMapSection
               editor={editor}

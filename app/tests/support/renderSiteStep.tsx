@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { createSiteDraft, type SiteDraft } from '../../src/models/site/siteDraft';
+import { SiteStepScreen } from '../../src/screens/wizard/SiteStepScreen';
+import type { Position } from '../../src/types/api';
+import { renderInWizard } from './renderInWizard';
+import { startMapPage } from './startMapPage';
+import { buildDraft } from './surveyFactories';
+import type { TestServicesOptions } from './testServices';
+
+// The step's frame needs the wizard's navigator.
+jest.mock('../../src/features/wizard/StepScreen', () => ({
+  StepScreen: ({ children, summary }: Record<'children' | 'summary', ReactNode>) => (
+    <>
+      {children}
+      {summary}
+    </>
+  ),
+}));
+
+/** Renders the Site step, by default empty, with its map page started. */
+export async function renderSiteStep({
+  site = createSiteDraft('new-site'),
+  ...options
+}: TestServicesOptions & { site?: SiteDraft } = {}) {
+  const draft = buildDraft({ step: 'site', site });
+  const { adapters, getDraft } = await renderInWizard(<SiteStepScreen />, {
+    ...options,
+    draft,
+    isOnline: false,
+  });
+  const mapPage = await startMapPage(adapters.htmlView);
+  return {
+    ...mapPage,
+    adapters,
+    getSite: () => getDraft().site,
+    addPoints: (points: Position[]) =>
+      mapPage.sendMessages(
+        ...points.map((position) => ({ type: 'pointAdded' as const, position })),
+      ),
+  };
+}
