@@ -41,6 +41,7 @@ const getTextClassName = cva('', {
       // For gradients, which are the same in both colour schemes.
       white: 'text-brand-white',
       pale: 'text-brand-pale',
+      brand: 'text-brand-base',
     },
   },
 });
