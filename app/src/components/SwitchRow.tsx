@@ -33,7 +33,8 @@ export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps): Rea
         </AppText>
       </Pressable>
       <Switch
-        aria-label={label}
+        // The native Switch ignores aria-label.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         color={thumbColor}
