@@ -4,7 +4,12 @@ import * as SplashScreen from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { AccessibilityInfo, Appearance, Linking, PixelRatio } from 'react-native';
 import appPackage from '../../package.json';
-import type { DeviceSystem } from '../types/adapters/system';
+import type { DeviceLocale, DeviceSystem } from '../types/adapters/system';
+
+/** Android can report Indonesian by its obsolete code "in"; languageTag always has "id". */
+function normalizeLanguageCode(locale: DeviceLocale): DeviceLocale {
+  return { ...locale, languageCode: locale.languageTag.split('-')[0] ?? null };
+}
 
 /** Keeps the splash screen visible until hideSplashScreen is called. */
 export function createNativeSystem(): DeviceSystem {
@@ -12,7 +17,10 @@ export function createNativeSystem(): DeviceSystem {
   return {
     appVersion: appPackage.version,
     createUuid: randomUUID,
-    getLocales,
+    getLocales() {
+      const [firstLocale, ...otherLocales] = getLocales();
+      return [normalizeLanguageCode(firstLocale), ...otherLocales.map(normalizeLanguageCode)];
+    },
     getFontScale: () => PixelRatio.getFontScale(),
     setAppearance(appearance, backgroundColor) {
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
