@@ -50,10 +50,10 @@ test('filled', async ({ page, account }) => {
   await captureState(page, 'impact-filled');
 
   await page.getByText('Your most found').evaluate((title) => title.scrollIntoView());
-  await new MapPage(page).expectScale(/\d/);
   await captureState(page, 'impact-most-found');
 
   await page.getByText('Items per month').evaluate((title) => title.scrollIntoView());
+  await new MapPage(page).expectScale(/\d/);
   await captureState(page, 'impact-months-and-sites');
 
   await new ImpactPage(page).openShareCard();

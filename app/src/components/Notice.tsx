@@ -18,7 +18,8 @@ const TONE_ICONS = { primary: Info, warning: TriangleAlert, danger: CircleAlert 
 interface NoticeProps {
   tone: keyof typeof TONE_ICONS;
   message: string;
-  icon?: LucideIcon;
+  /** Null leaves the icon out, for a notice beside a badge that already shows it. */
+  icon?: LucideIcon | null;
   action?: { label: string; onPress: () => void };
   /** False for a notice that is not news, such as one in a list row. */
   isAnnounced?: boolean;
@@ -42,7 +43,7 @@ export function Notice({
       style={{ backgroundColor: getToneFill(colors, tone) }}
     >
       <View className={cx('flex-row gap-2 py-3 pl-3 pr-2', !isCompact && 'flex-1')}>
-        <Icon icon={icon} color={tone} size={18} />
+        {icon && <Icon icon={icon} color={tone} size={18} />}
         <AppText variant="caption" font="medium" color={tone} className="flex-1">
           {message}
         </AppText>

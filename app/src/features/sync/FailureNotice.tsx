@@ -42,5 +42,7 @@ export function FailureNotice({ record }: { record: FailedRecord }): ReactNode {
   const action = needsEdit
     ? { label: t('common.edit'), onPress: () => editSurvey(record.id) }
     : { label: t('sync.retry'), onPress: () => surveys.retrySurvey(record.id) };
-  return <Notice tone="danger" isAnnounced={false} message={getMessage()} action={action} />;
+  return (
+    <Notice tone="danger" icon={null} isAnnounced={false} message={getMessage()} action={action} />
+  );
 }

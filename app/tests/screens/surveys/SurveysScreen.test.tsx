@@ -64,7 +64,7 @@ it('runs a sync on pull-to-refresh', async () => {
 
 it('announces the outcome of a retry', async () => {
   const { adapters } = await renderWithProviders(<SurveysScreen />, {
-    records: [buildFailedRecord()],
+    records: [buildFailedRecord({ nextAttemptAt: Number.MAX_SAFE_INTEGER })],
   });
 
   await userEvent.press(screen.getByRole('button', { name: 'Retry' }));

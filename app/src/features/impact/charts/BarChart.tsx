@@ -28,7 +28,7 @@ export function BarChart({ entries }: ChartProps): ReactNode {
       {entries.map((entry) => (
         <View key={entry.id} accessible role="img" aria-label={entry.description} className="gap-1">
           <View className="flex-row items-center gap-2">
-            <AppText variant="callout" className={isCompact ? 'flex-1' : 'w-[29%]'}>
+            <AppText variant="callout" className={isCompact ? 'flex-1' : 'w-24'}>
               {entry.label}
             </AppText>
             {!isCompact && <View className="flex-1">{renderBar(entry)}</View>}

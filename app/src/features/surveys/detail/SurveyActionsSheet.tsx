@@ -9,7 +9,7 @@ import { ListRow } from '../../../components/ListRow';
 import { useServices } from '../../../hooks/useServices';
 import type { SurveyRecord } from '../../../models/survey/surveyRecord';
 import { useWizardLauncher } from '../../wizard/useWizardLauncher';
-import { DeleteSurveyDialog } from './DeleteSurveyDialog';
+import { DeleteConfirmation } from './DeleteConfirmation';
 
 interface SurveyActionsSheetProps {
   record: SurveyRecord;
@@ -33,6 +33,14 @@ export function SurveyActionsSheet({
     action(id);
   }
 
+  // The same sheet asks for confirmation, so that a deletion has only one modal to dismiss.
+  if (isConfirmingDeletion) {
+    return (
+      <BottomSheet isFlush title={t('surveys.delete.title')} onDismiss={onDismiss}>
+        <DeleteConfirmation status={status} onConfirm={onDelete} onCancel={onDismiss} />
+      </BottomSheet>
+    );
+  }
   return (
     <BottomSheet isFlush title={t('surveys.actions.title')} onDismiss={onDismiss}>
       {(status === 'draft' || status === 'failed') && (
@@ -62,13 +70,6 @@ export function SurveyActionsSheet({
         title={t('surveys.actions.delete')}
         onPress={() => setIsConfirmingDeletion(true)}
       />
-      {isConfirmingDeletion && (
-        <DeleteSurveyDialog
-          status={status}
-          onConfirm={onDelete}
-          onCancel={() => setIsConfirmingDeletion(false)}
-        />
-      )}
     </BottomSheet>
   );
 }

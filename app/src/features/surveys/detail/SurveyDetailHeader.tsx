@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../components/IconButton';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { isValidatedRecord, type SurveyRecord } from '../../../models/survey/surveyRecord';
 import { getSurveyOverview } from '../../../models/surveyList/surveyOverview';
 import { BackButton } from '../../navigation/BackButton';
@@ -18,7 +19,8 @@ interface SurveyDetailHeaderProps {
 
 export function SurveyDetailHeader({ record, onDelete }: SurveyDetailHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const titles = useSurveyTitles(getSurveyOverview(record), 'full');
+  const surveyTitles = useSurveyTitles(getSurveyOverview(record), 'full');
+  const titles = useIsCompactLayout() ? { title: t('surveys.detail.title') } : surveyTitles;
   const [openSheet, setOpenSheet] = useState<'share' | 'actions' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 

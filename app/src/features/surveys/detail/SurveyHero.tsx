@@ -1,13 +1,14 @@
-import { cx } from 'class-variance-authority';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StatColumns } from '../../../components/StatColumns';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import type { SurveyStatus } from '../../../models/survey/surveyRecord';
 import type { SurveyDetails } from '../../../models/surveyList/surveyDetails';
 import { WaveBackdrop } from '../../impact/WaveBackdrop';
 import { SurveyMap } from '../../map/SurveyMap';
 import { StatusBadge } from '../../sync/StatusBadge';
 import { useSurveyStatistics } from '../useSurveyStatistics';
+import { SurveyTitle } from './SurveyTitle';
 
 const STATISTIC_COUNT = 3;
 const MAP_OVERLAP = 20;
@@ -20,10 +21,12 @@ interface SurveyHeroProps {
 /** The map with the status, and the main figures overlapping its lower edge. */
 export function SurveyHero({ details, status }: SurveyHeroProps): ReactNode {
   const statistics = useSurveyStatistics(details).slice(0, STATISTIC_COUNT);
+  const isCompact = useIsCompactLayout();
   const { siteName, position, polygon } = details;
   return (
     <>
-      <View className={cx(position ? 'h-56' : 'h-20')}>
+      {isCompact && <SurveyTitle overview={details} />}
+      <View className={position ? 'h-56' : 'h-20'}>
         {position ? (
           <SurveyMap site={{ siteName, position, polygon }} bottomInset={MAP_OVERLAP} />
         ) : (
