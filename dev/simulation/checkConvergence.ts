@@ -1,9 +1,11 @@
 import assert from 'node:assert';
+import type { ApiClient } from '../../app/src/lib/api/apiClient';
 import { isWaitingToSend } from '../../app/src/models/survey/surveyRecord';
 import { countItems } from '../../app/src/models/survey/surveySummary';
 import { MAX_RETRY_DELAY_MS } from '../../app/src/models/sync/backoff';
 import type { SurveyRequest } from '../../app/src/types/api';
 import {
+  buildCurrentSurveyFields,
   buildJpeg,
   createDirectClient,
   fetchAllSurveys,
@@ -33,7 +35,7 @@ async function removeFaults(phone: SimulatedPhone): Promise<void> {
   phone.proxy.clearFaults();
   phone.adapters.fileStore.isFull = false;
   phone.adapters.keyValueStore.isFull = false;
-  phone.adapters.connectivity.setOnline(true);
+  if (!phone.adapters.connectivity.isConnected) phone.adapters.connectivity.setOnline(true);
   await phone.proxy.releaseHeldRequests();
   await waitUntil(() => !phone.isSyncing);
 }
@@ -43,6 +45,18 @@ async function checkQueueDrains(phone: SimulatedPhone): Promise<void> {
   await waitUntil(() => !phone.isSyncing);
   if (phone.services.session.store.getState().status === 'expired') return;
   assert.deepEqual(phone.records.filter(isWaitingToSend), []);
+}
+
+/** The list hides a survey that misses a photo, so only a PUT proves that it is gone for good. */
+async function checkTombstones(api: ApiClient, model: Model, ownerId: string): Promise<void> {
+  const body = { ...buildCurrentSurveyFields(1, []), revision: 1 };
+  for (const id of model.deletions.keys()) {
+    if (model.submittedSurveys.get(id)?.ownerId !== ownerId) continue;
+    await assert.rejects(
+      api.sendRequest((client) => client.PUT('/surveys/{id}', { params: { path: { id } }, body })),
+      { status: 410 },
+    );
+  }
 }
 
 async function checkAccount(simulation: Simulation, email: string): Promise<void> {
@@ -68,6 +82,7 @@ async function checkAccount(simulation: Simulation, email: string): Promise<void
       assert.deepEqual(await fetchPhoto(api, id, photoId), buildJpeg(photoId));
     }
   }
+  await checkTombstones(api, model, profile.id);
   const { userTotals } = await api.sendRequest((client) => client.GET('/impact'));
   assert.deepEqual([userTotals.surveys, userTotals.items], sumExpectedTotals(surveys));
   for (const phone of phones) {

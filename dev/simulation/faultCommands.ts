@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { createTokenStorage } from '../../app/src/stores/tokenStorage';
 import { createDirectClient } from './apiCalls';
 import type { Command } from './model';
-import { submitSurvey } from './userCommands';
+import { deleteSurvey, submitSurvey } from './userCommands';
 import { waitUntil } from './waitUntil';
 
 export const addRequestFault: Command = (phone, { random }) => {
@@ -46,6 +46,22 @@ export const changeFreeSpace: Command = ({ adapters }, { random, otherFaults }) 
 export const killApp: Command = async (phone, { otherFaults }) => {
   otherFaults.push('appKilled');
   await phone.restartApp();
+};
+
+export const killAppDuringUpload: Command = async (phone, simulation) => {
+  await submitSurvey(phone, simulation);
+  const requestCount = phone.proxy.requests.length;
+  await waitUntil(() => phone.isWaiting || phone.proxy.requests.length > requestCount);
+  await killApp(phone, simulation);
+};
+
+/** Leaves a deletion pending while a pull lists the survey that it deletes. */
+export const failDeletionAfterUpload: Command = async (phone, simulation) => {
+  phone.proxy.addFault({ kind: 'networkError', route: 'GET', count: 1 });
+  await submitSurvey(phone, simulation);
+  await waitUntil(() => phone.isWaiting);
+  phone.proxy.addFault({ kind: 'serverError', route: 'DELETE', count: 1 });
+  await deleteSurvey(phone, simulation);
 };
 
 export const deleteDatabase: Command = async (phone, { otherFaults }) => {

@@ -9,10 +9,10 @@ import * as user from './userCommands';
 import { waitUntil } from './waitUntil';
 
 const COMMAND_WEIGHTS: [Command, number][] = [
-  [user.submitSurvey, 24],
+  [user.submitSurvey, 20],
   [user.editSurvey, 12],
   [user.retrySurvey, 6],
-  [user.deleteSurvey, 14],
+  [user.deleteSurvey, 10],
   [user.refreshSurveys, 10],
   [user.signInAgain, 4],
   [faults.addRequestFault, 45],
@@ -20,7 +20,9 @@ const COMMAND_WEIGHTS: [Command, number][] = [
   [faults.releaseHeldRequests, 5],
   [faults.changeConnectivity, 8],
   [faults.changeFreeSpace, 6],
-  [faults.killApp, 8],
+  [faults.killApp, 5],
+  [faults.killAppDuringUpload, 4],
+  [faults.failDeletionAfterUpload, 4],
   [faults.deleteDatabase, 1],
   [faults.revokeSession, 1],
   [faults.killApi, 1],

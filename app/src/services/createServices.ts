@@ -80,8 +80,8 @@ export function createServices(options: ServicesOptions): Services {
     await session.restoreSession();
   }
 
+  // Also called on a switch between two networks, such as from a captive portal to cellular.
   function handleConnectivityChange(isOnline: boolean): void {
-    if (isOnline === connectivityStore.getState().isOnline) return;
     connectivityStore.setState({ isOnline });
     if (isOnline) void sync.refreshSurveys();
   }

@@ -111,6 +111,16 @@ it('retries at once on reconnection', async () => {
   expect(getStatus(phone, id)).toBe('submitted');
 });
 
+it('retries at once on a switch to another network', async () => {
+  const phone = await startTestServices();
+  phone.server.addFault({ kind: 'captivePortal', route: 'PUT', count: 1 });
+  const id = await submitAndSync(phone);
+
+  await setOnline(phone, true);
+
+  expect(getStatus(phone, id)).toBe('submitted');
+});
+
 it('names the refused field and waits for the user after a 400', async () => {
   const phone = await startTestServices();
   const id = await submitAndSync(phone, TOO_MANY_BAGS);
