@@ -2,7 +2,6 @@ import itemTypes from '../../generated/itemTypeTexts.json';
 import taxa from '../../generated/taxonNames.json';
 import account from './account.json';
 import auth from './auth.json';
-import catalog from './catalog.json';
 import common from './common.json';
 import countries from './countries.json';
 import debris from './debris.json';
@@ -22,7 +21,6 @@ import wizard from './wizard.json';
 export const englishTexts = {
   account,
   auth,
-  catalog,
   common,
   countries,
   debris,
