@@ -80,7 +80,8 @@ body,
 .scale-bar,
 .attribution {
   position: absolute;
-  bottom: calc(var(--bottomInset) + 8px);
+  bottom: calc(var(--bottomInset) + 5px);
+  background: var(--captionFill);
   color: var(--seaLabel);
   white-space: nowrap;
   pointer-events: none;
@@ -88,20 +89,19 @@ body,
 
 .scale-bar {
   left: 16px;
-  box-sizing: border-box;
-  height: 7px;
-  border: 2px solid;
-  border-top: 0;
-  font-size: 11px;
   display: flex;
-  align-items: flex-end;
   justify-content: center;
-  line-height: 18px;
+  box-sizing: border-box;
+  border: 1.5px solid;
+  border-top: 0;
+  font-size: 10px;
+  line-height: 15px;
 }
 
 .attribution {
   right: 16px;
-  margin-bottom: -4px;
+  padding: 0 4px;
+  border-radius: 6px;
   font-size: 8px;
   line-height: 12px;
 }

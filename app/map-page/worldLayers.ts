@@ -58,7 +58,7 @@ export const TERRAIN_LAYERS: LayerSpecification[] = [
     id: 'coast',
     type: 'line',
     layout: { 'line-join': 'round' },
-    paint: { 'line-color': getColor('coast'), 'line-width': interpolateByZoom([0, 0.6], [10, 2]) },
+    paint: { 'line-color': getColor('coast'), 'line-width': interpolateByZoom([0, 0.8], [10, 3]) },
   },
   {
     id: 'islet',
@@ -66,9 +66,9 @@ export const TERRAIN_LAYERS: LayerSpecification[] = [
     source: 'world',
     'source-layer': 'islet',
     paint: {
-      'circle-radius': 1,
+      'circle-radius': interpolateByZoom([3, 0.8], [7, 1.4]),
       'circle-color': getColor('land'),
-      'circle-stroke-width': 0.7,
+      'circle-stroke-width': interpolateByZoom([4, 0], [7, 0.8]),
       'circle-stroke-color': getColor('coast'),
     },
   },

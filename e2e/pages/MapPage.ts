@@ -60,6 +60,23 @@ export class MapPage {
     await this.scaleBar.evaluate(() => window.dispatchEvent(new Event('error')));
   }
 
+  /** The preview downloads the tile archive that a phone has from its installation. */
+  async waitUntilInstalled() {
+    await this.page.waitForFunction(() =>
+      performance.getEntriesByType('resource').some(({ name }) => name.includes('.pmtiles')),
+    );
+  }
+
+  getAssetReads() {
+    return this.page.evaluate(() => {
+      const tileMarks = performance.getEntriesByName('map:readTileBytes') as PerformanceMark[];
+      return {
+        pageReadCount: performance.getEntriesByName('map:readPageHtml').length,
+        tileByteCount: tileMarks.reduce((sum, mark) => sum + mark.detail, 0),
+      };
+    });
+  }
+
   async expectScale(scaleText: string | RegExp) {
     await expect(this.scaleBar).toHaveText(scaleText);
     await expect(this.page.getByText('Opening the map…')).toHaveCount(0);
