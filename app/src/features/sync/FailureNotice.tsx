@@ -1,11 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
+import { useCountdown } from '../../hooks/useCountdown';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import type { FailedRecord } from '../../models/survey/surveyRecord';
-import { useCountdown } from '../auth/useCountdown';
 import { useWizardLauncher } from '../wizard/useWizardLauncher';
 import { describeSyncError } from './describeSyncError';
 
