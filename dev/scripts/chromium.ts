@@ -2,12 +2,19 @@ import type { LaunchOptions } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first because it starts no browser UI for each test.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromiumPath(): string {
-  const candidatePaths = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
   const chromiumPath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
   if (!chromiumPath) {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
