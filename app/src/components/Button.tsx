@@ -14,13 +14,13 @@ const LABEL_COLORS = {
   danger: 'onPrimary',
 } as const;
 
-const getButtonClassName = cva('', {
+const getButtonClassName = cva('border', {
   variants: {
     variant: {
-      primary: 'bg-primary',
-      tonal: 'bg-tint',
-      outline: 'border border-border bg-card',
-      danger: 'bg-danger',
+      primary: 'border-primary bg-primary',
+      tonal: 'border-tint bg-tint',
+      outline: 'border-border bg-card',
+      danger: 'border-danger bg-danger',
     },
     size: { regular: 'rounded-button', small: 'rounded-field' },
   },
