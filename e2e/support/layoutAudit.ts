@@ -10,6 +10,8 @@ export async function findAxeViolations(page: Page) {
     .options({ iframes: false, resultTypes: ['violations'] })
     // This rule is about scrolling with a hardware keyboard in a browser.
     .disableRules('scrollable-region-focusable')
+    // react-native-web removes the role of a modal that another modal covers.
+    .exclude('[aria-modal]:not([role])')
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

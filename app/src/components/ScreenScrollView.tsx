@@ -24,6 +24,7 @@ export function ScreenScrollView({
   return (
     <KeyboardAwareScrollView
       bottomOffset={footerHeight + CARET_CLEARANCE}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, paddingBottom: footerHeight > 0 ? 0 : insets.bottom }}
       {...scrollViewProps}

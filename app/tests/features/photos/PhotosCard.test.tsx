@@ -16,7 +16,7 @@ function PhotosWithSubmit() {
 
 async function pressButton(name: string) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 it('offers Settings when camera permission is denied', async () => {
