@@ -23,11 +23,27 @@ export function SpeciesResults({
   onKeepTypedText,
 }: SpeciesResultsProps): ReactNode {
   const { t } = useTranslation();
-  const { taxa, serverStatus } = useTaxonSearch(typedText);
+  const { localTaxa, furtherTaxa, serverStatus } = useTaxonSearch(typedText);
   const name = typedText.trim();
+
+  function renderTaxon(taxon: Taxon): ReactNode {
+    return (
+      <OptionRow
+        key={taxon.id}
+        icon={TAXON_ICONS[taxon.taxonGroup]}
+        label={getSpeciesName(t, taxon.id, taxon.commonName)}
+        description={taxon.scientificName}
+        descriptionFont="italic"
+        isSelected={false}
+        onPress={() => onSelectTaxon(taxon)}
+      />
+    );
+  }
+
   return (
     <>
       <View role="radiogroup" aria-label={t('wildlife.search.results')}>
+        {localTaxa.map(renderTaxon)}
         {name !== '' && (
           <OptionRow
             icon={Pencil}
@@ -37,17 +53,7 @@ export function SpeciesResults({
             onPress={onKeepTypedText}
           />
         )}
-        {taxa.map((taxon) => (
-          <OptionRow
-            key={taxon.id}
-            icon={TAXON_ICONS[taxon.taxonGroup]}
-            label={getSpeciesName(t, taxon.id, taxon.commonName)}
-            description={taxon.scientificName}
-            descriptionFont="italic"
-            isSelected={false}
-            onPress={() => onSelectTaxon(taxon)}
-          />
-        ))}
+        {furtherTaxa.map(renderTaxon)}
       </View>
       {serverStatus === 'searching' && (
         <Skeleton label={t('wildlife.search.searching')}>

@@ -12,8 +12,10 @@ import { getSpeciesName } from './getSpeciesName';
 const DEBOUNCE_DELAY_MS = 200;
 const SEARCH_TIMEOUT_MS = 8_000;
 
-export interface TaxonSearch {
-  taxa: Taxon[];
+interface TaxonSearch {
+  localTaxa: Taxon[];
+  /** The server's matches that are not among localTaxa. */
+  furtherTaxa: Taxon[];
   serverStatus: 'done' | 'searching' | 'unreachable';
 }
 
@@ -47,13 +49,14 @@ export function useTaxonSearch(typedText: string): TaxonSearch {
     staleTime: Infinity,
   });
 
-  if (query === '') return { taxa: SUGGESTED_TAXA, serverStatus: 'done' };
+  if (query === '') return { localTaxa: SUGGESTED_TAXA, furtherTaxa: [], serverStatus: 'done' };
 
   const localTaxa = searchEntries(shortlistEntries, query);
   if (!serverTaxa) {
-    return { taxa: localTaxa, serverStatus: isError || !isOnline ? 'unreachable' : 'searching' };
+    const serverStatus = isError || !isOnline ? 'unreachable' : 'searching';
+    return { localTaxa, furtherTaxa: [], serverStatus };
   }
   const localIds = new Set(localTaxa.map(({ id }) => id));
   const furtherTaxa = serverTaxa.filter(({ id }) => !localIds.has(id));
-  return { taxa: [...localTaxa, ...furtherTaxa], serverStatus: 'done' };
+  return { localTaxa, furtherTaxa, serverStatus: 'done' };
 }
