@@ -98,17 +98,24 @@ export function createPhotoImportService(
     }
   }
 
+  async function pickImages(draftId: string, source: PhotoSource): Promise<void> {
+    store.clearProblems(draftId);
+    if (countFreeSlots(draftId) === 0) return store.addProblem(draftId, 'limitReached');
+
+    const result = await openPicker(draftId, source).catch(() => null);
+    if (result === null) store.addProblem(draftId, 'pickerFailed');
+    else if (result.kind === 'permissionDenied') store.addProblem(draftId, `${source}Denied`);
+    else await importImages(draftId, result.uris);
+  }
+
   return {
     store,
 
-    async addPhotos(draftId, source) {
-      store.clearProblems(draftId);
-      if (countFreeSlots(draftId) === 0) return store.addProblem(draftId, 'limitReached');
-
-      const result = await openPicker(draftId, source).catch(() => null);
-      if (result === null) store.addProblem(draftId, 'pickerFailed');
-      else if (result.kind === 'permissionDenied') store.addProblem(draftId, `${source}Denied`);
-      else await importImages(draftId, result.uris);
+    addPhotos(draftId, source) {
+      // Submit waits for the picker too: iOS closes it before it has exported the images.
+      const task = pickImages(draftId, source);
+      drafts.addPendingTask(draftId, task);
+      return task;
     },
 
     async removePhoto(draftId, photoId) {

@@ -65,3 +65,15 @@ it('queues the photos that were being resized when Submit was tapped', async () 
 
   await waitFor(() => expect(getRecord().survey.photoIds).toHaveLength(2));
 });
+
+it('queues the photos that the picker was still exporting when Submit was tapped', async () => {
+  const { adapters, getRecord } = await renderInWizard(<PhotosWithSubmit />, { isOnline: false });
+  let finishPick;
+  adapters.imagePicker.queueResult(new Promise((resolve) => (finishPick = resolve)));
+  await pressButton('Library');
+
+  await pressButton('Submit');
+  await act(async () => finishPick({ kind: 'picked', uris: ['haul.jpg'] }));
+
+  await waitFor(() => expect(getRecord().survey.photoIds).toHaveLength(1));
+});
