@@ -22,6 +22,11 @@ textarea:focus {
   outline: none;
 }
 
+/* Tailwind's compiled reset greys an empty input, and axe measures that colour, not the one drawn. */
+html :is(input, textarea):placeholder-shown {
+  color: var(--placeholderTextColor);
+}
+
 .shell {
   --shell-card: light-dark(#ffffff, #0f1b2a);
   --shell-border: light-dark(#dce8f4, #2a3e52);
