@@ -12,6 +12,8 @@ const getTextClassName = cva('', {
       figure: 'text-figure',
       heading: 'text-heading',
       body: 'text-body',
+      // Body text that scales less, under a display heading.
+      tagline: 'text-tagline',
       callout: 'text-callout',
       caption: 'text-caption',
       // A caption that scales less, for headers and footers, which do not scroll.
@@ -56,6 +58,7 @@ const DEFAULT_FONTS: Record<TextVariant, TextVariants['font']> = {
   figure: 'extrabold',
   heading: 'bold',
   body: 'regular',
+  tagline: 'regular',
   callout: 'regular',
   caption: 'regular',
   subtitle: 'regular',

@@ -4,6 +4,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
@@ -54,6 +55,7 @@ export function SignInForm({
   function requestCode(): void {
     setIsSubmitted(true);
     if (email === null || codeRequest.isPending) return;
+    Keyboard.dismiss();
     passkeySignIn.reset();
     codeRequest.mutate(email, { onSuccess: () => onCodeSent(email) });
   }

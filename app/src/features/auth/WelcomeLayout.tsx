@@ -13,8 +13,6 @@ import { WelcomeIllustration } from './WelcomeIllustration';
 
 // Room between the caret and the keyboard for the field's error and the main button.
 const CARET_CLEARANCE = 140;
-// Keeps the form within the first screenful of a small phone.
-const MAX_MESSAGE_SCALE = 1.3;
 
 interface WelcomeLayoutProps {
   title: string;
@@ -56,7 +54,7 @@ export function WelcomeLayout({
           <AppText role="heading" variant="display" color="white" className="max-w-[272px]">
             {title}
           </AppText>
-          <AppText color="pale" maxFontSizeMultiplier={MAX_MESSAGE_SCALE} className="pt-2">
+          <AppText variant="tagline" color="pale" className="pt-2">
             {message}
           </AppText>
         </View>
