@@ -7,6 +7,9 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { IconTile } from './IconTile';
 
+// A longer figure would break between two digits.
+const MAX_COLUMN_VALUE_LENGTH = 10;
+
 interface Statistic {
   icon: LucideIcon;
   value: string;
@@ -15,7 +18,8 @@ interface Statistic {
 
 /** A card of statistics in divided columns, or in rows in the compact layout. */
 export function StatColumns({ statistics }: { statistics: readonly Statistic[] }): ReactNode {
-  const isCompact = useIsCompactLayout();
+  const hasLongValue = statistics.some(({ value }) => value.length > MAX_COLUMN_VALUE_LENGTH);
+  const isCompact = useIsCompactLayout() || hasLongValue;
   const alignment = isCompact ? 'text-left' : 'text-center';
   return (
     <Card isFlush className={isCompact ? 'gap-3 p-4' : 'flex-row py-4'}>

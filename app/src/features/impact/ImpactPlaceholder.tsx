@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IllustratedMessage } from '../../components/IllustratedMessage';
-import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
+import { ImpactSkeleton } from './ImpactSkeleton';
 import type { ImpactStatus } from './useImpact';
 import { WaitingNotice } from './WaitingNotice';
 
@@ -15,13 +15,7 @@ interface ImpactPlaceholderProps {
 export function ImpactPlaceholder({ status, onRetry }: ImpactPlaceholderProps): ReactNode {
   const { t } = useTranslation();
   if (status === 'updating' || status === 'current') {
-    return (
-      <Skeleton label={t('impact.loading')}>
-        <SkeletonBlock className="h-56 rounded-sheet" />
-        <SkeletonBlock className="h-28 rounded-card" />
-        <SkeletonBlock className="h-64 rounded-card" />
-      </Skeleton>
-    );
+    return <ImpactSkeleton />;
   }
   const retryAction = { label: t('common.tryAgain'), icon: RotateCw, onPress: onRetry };
   return (

@@ -14,6 +14,11 @@ export function ItemCountList({ counts }: { counts: readonly DebrisCount[] }): R
 
   return counts.map(({ itemTypeId, count, otherLabel }, index) => {
     const { name, detail } = getItemText(itemTypeId);
+    const total = (
+      <AppText variant="callout" font="bold">
+        {formatNumber(count)}
+      </AppText>
+    );
     return (
       <View key={index} accessible className="flex-row items-center gap-3">
         <ItemIconTile itemTypeId={itemTypeId} size={isCompact ? 'small' : 'medium'} />
@@ -21,13 +26,14 @@ export function ItemCountList({ counts }: { counts: readonly DebrisCount[] }): R
           <AppText variant="callout" font="semibold">
             {otherLabel || name}
           </AppText>
-          <AppText variant="caption" color="muted">
-            {detail}
-          </AppText>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <AppText variant="caption" color="muted" className="shrink">
+              {detail}
+            </AppText>
+            {isCompact && total}
+          </View>
         </View>
-        <AppText variant="callout" font="bold">
-          {formatNumber(count)}
-        </AppText>
+        {!isCompact && total}
       </View>
     );
   });

@@ -30,8 +30,8 @@ function TurtleBackdrop(): ReactNode {
   return (
     <>
       <WaveBackdrop />
-      <View aria-hidden className="absolute right-4 top-5">
-        <Svg width={210} height={175} viewBox="-100 -100 240 200">
+      <View aria-hidden className="absolute right-4 top-4">
+        <Svg width={192} height={160} viewBox="-100 -100 240 200">
           <TurtleShape skinColor={brandColors.light} shellColor={brandColors.dark} />
           <G
             fill={brandColors.white}

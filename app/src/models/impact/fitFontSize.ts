@@ -10,10 +10,11 @@ const GLYPH_WIDTHS: readonly [RegExp, number][] = [
 // CJK characters and emoji.
 const FALLBACK_GLYPH_WIDTH = 1.1;
 // The fraction of each line that is filled when text wraps at spaces.
-const WRAPPED_LINE_FILL = 0.85;
+const WRAPPED_LINE_FILL = 0.75;
 
 export interface TextBox {
   width: number;
+  /** The box's height, in lines of maxFontSize. With 1 the text must not wrap. */
   lineCount: number;
   maxFontSize: number;
 }
@@ -26,6 +27,8 @@ function estimateWidthEm(text: string): number {
 
 /** Returns the largest font size at which text fits the box, without waiting for a layout pass. */
 export function fitFontSize(text: string, { width, lineCount, maxFontSize }: TextBox): number {
-  const availableWidth = lineCount === 1 ? width : width * lineCount * WRAPPED_LINE_FILL;
-  return Math.min(maxFontSize, Math.floor(availableWidth / estimateWidthEm(text)));
+  const singleLineSize = width / estimateWidthEm(text);
+  // Wrapped text fills an area, which grows with the square of the font size.
+  const wrappedSize = Math.sqrt(singleLineSize * maxFontSize * lineCount * WRAPPED_LINE_FILL);
+  return Math.min(maxFontSize, Math.floor(lineCount === 1 ? singleLineSize : wrappedSize));
 }

@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { useLiveUpdates } from '../../../src/features/impact/useLiveUpdates';
 import { AppProviders } from '../../../src/providers/AppProviders';
 import { ImpactScreen } from '../../../src/screens/impact/ImpactScreen';

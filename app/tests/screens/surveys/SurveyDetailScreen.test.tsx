@@ -16,6 +16,7 @@ jest.mock('expo-router', () => ({
   router: { push: jest.fn(), back: jest.fn(), canGoBack: () => true },
   useLocalSearchParams: jest.fn(),
 }));
+jest.mock('../../../src/features/map/SurveyMap', () => ({ SurveyMap: () => null }));
 
 beforeEach(() => jest.mocked(router.back).mockClear());
 

@@ -83,6 +83,15 @@ it('offers sign-in once the session has expired', async () => {
   expect(router.push).toHaveBeenLastCalledWith('/sign-in');
 });
 
+it('warns that an empty list may be incomplete after a failed pull', async () => {
+  const { server, services } = await renderWithProviders(<SurveysScreen />);
+  server.addFault({ kind: 'serverError' });
+
+  await act(() => services.sync.requestSync());
+
+  expect(screen.getByText(/^We could not check for surveys/)).toBeVisible();
+});
+
 it('reports a rejected write', async () => {
   const { adapters, services } = await renderWithProviders(<SurveysScreen />);
   const draft = buildDraft();

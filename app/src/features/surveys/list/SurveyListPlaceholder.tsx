@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { IllustratedMessage } from '../../../components/IllustratedMessage';
+import { Notice } from '../../../components/Notice';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { useServices } from '../../../hooks/useServices';
 import { useSurveyStorageState } from '../../../hooks/useSurveyStorageState';
 import { useSyncActivity } from '../../../hooks/useSyncActivity';
 import { useWizardLauncher } from '../../wizard/useWizardLauncher';
@@ -34,7 +36,8 @@ export function SurveyListPlaceholder({ isSearching }: { isSearching: boolean })
   const { t } = useTranslation();
   const { startSurvey } = useWizardLauncher();
   const { isLoading } = useSurveyStorageState();
-  const { isRestoring } = useSyncActivity();
+  const { isRestoring, lastRunError } = useSyncActivity();
+  const { sync } = useServices();
 
   if (isLoading || isRestoring) {
     return (
@@ -49,11 +52,20 @@ export function SurveyListPlaceholder({ isSearching }: { isSearching: boolean })
       message={t('surveys.search.noMatchMessage')}
     />
   ) : (
-    <IllustratedMessage
-      illustration="turtle"
-      title={t('surveys.empty.title')}
-      message={t('surveys.empty.message')}
-      action={{ label: t('surveys.empty.action'), icon: Plus, onPress: startSurvey }}
-    />
+    <>
+      {lastRunError && (
+        <Notice
+          tone="warning"
+          message={t('surveys.empty.pullFailed')}
+          action={{ label: t('common.tryAgain'), onPress: sync.refreshSurveys }}
+        />
+      )}
+      <IllustratedMessage
+        illustration="turtle"
+        title={t('surveys.empty.title')}
+        message={t('surveys.empty.message')}
+        action={{ label: t('surveys.empty.action'), icon: Plus, onPress: startSurvey }}
+      />
+    </>
   );
 }
