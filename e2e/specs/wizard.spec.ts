@@ -66,7 +66,7 @@ test('acceptance 8: a survey logged offline is sent on reconnection', async ({
   await impact.expectUserTotal('Items', '3');
 });
 
-test('counts 58 items of five types in at most 16 taps, without scrolling', async ({ page }) => {
+test('counts 58 items of five types in 15 taps, without scrolling', async ({ page }) => {
   // An iPhone's status bar and home indicator take 81 of its 844 points; the preview has neither.
   await page.setViewportSize({ width: 390, height: 844 - 81 });
   await wizard.openNewSurvey();

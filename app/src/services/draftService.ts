@@ -15,13 +15,17 @@ export interface DraftService {
 
 export function createDraftService(surveys: SurveyService): DraftService {
   const openStores = new Map<string, DraftStore>();
-  const pendingTasks = new Set<{ id: string; task: Promise<unknown> }>();
+  // Settled tasks stay listed until none of the draft's is pending, so no rejection is missed.
+  const taskBatches = new Map<string, Promise<unknown>[]>();
 
   async function waitForPendingTasks(id: string): Promise<boolean> {
-    const tasks = [...pendingTasks].filter((entry) => entry.id === id).map(({ task }) => task);
-    if (tasks.length === 0) return true;
-    const results = await Promise.allSettled(tasks);
-    return results.every(({ status }) => status === 'fulfilled') && waitForPendingTasks(id);
+    const tasks = taskBatches.get(id) ?? [];
+    let results: PromiseSettledResult<unknown>[] = [];
+    while (results.length < tasks.length) {
+      results = await Promise.allSettled(tasks);
+    }
+    if (taskBatches.get(id) === tasks) taskBatches.delete(id);
+    return results.every(({ status }) => status === 'fulfilled');
   }
 
   return {
@@ -51,10 +55,10 @@ export function createDraftService(surveys: SurveyService): DraftService {
     },
 
     addPendingTask(id, task) {
-      const entry = { id, task };
-      const removeEntry = (): boolean => pendingTasks.delete(entry);
-      pendingTasks.add(entry);
-      void task.then(removeEntry, removeEntry);
+      const tasks = taskBatches.get(id) ?? [];
+      tasks.push(task);
+      taskBatches.set(id, tasks);
+      void waitForPendingTasks(id);
     },
   };
 }

@@ -63,3 +63,21 @@ it('does not wait for a task of another draft', async () => {
 
   await expect(drafts.waitForPendingTasks(id)).resolves.toBe(true);
 });
+
+it('reports the rejection of a task that is added during the wait', async () => {
+  const { id, drafts } = await openNewDraft();
+  drafts.addPendingTask(id, new Promise(setImmediate));
+  const result = drafts.waitForPendingTasks(id);
+
+  drafts.addPendingTask(id, Promise.reject(new Error('Cannot decode the image')));
+
+  await expect(result).resolves.toBe(false);
+});
+
+it('ignores a task that rejected before the wait', async () => {
+  const { id, drafts } = await openNewDraft();
+  drafts.addPendingTask(id, Promise.reject(new Error('Cannot decode the image')));
+  await new Promise(setImmediate);
+
+  await expect(drafts.waitForPendingTasks(id)).resolves.toBe(true);
+});

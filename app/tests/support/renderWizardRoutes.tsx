@@ -12,9 +12,11 @@ import { ReviewStepScreen } from '../../src/screens/wizard/ReviewStepScreen';
 import { SiteStepScreen } from '../../src/screens/wizard/SiteStepScreen';
 import { WildlifeStepScreen } from '../../src/screens/wizard/WildlifeStepScreen';
 import { WizardLayout } from '../../src/screens/wizard/WizardLayout';
+// Imported for its Testing Library configuration.
+import './renderWithProviders';
 import { startTestServices } from './testServices';
 
-/** Presses a control by its text or accessibility label, and lets the resulting writes settle. */
+/** Presses a control by its text or accessibility label. */
 export async function pressControl(name: string | RegExp) {
   const control = screen.queryByLabelText(name) ?? screen.getByText(name);
   await act(async () => void fireEvent.press(control));

@@ -21,10 +21,23 @@ export function AddOtherItemButton({ initialLabel, onAdd }: AddOtherItemButtonPr
   const max = surveyLimits.maxOtherItemRowCount;
   const isAtLimit = useDraft(({ debris }) => debris.otherItems.length >= max);
   const [newItem, setNewItem] = useState<OtherItem | null>(null);
+  // Kept so that a stray tap outside the sheet loses no typed text.
+  const [unsavedItem, setUnsavedItem] = useState<OtherItem | null>(null);
 
   function openSheet(): void {
     Keyboard.dismiss();
-    setNewItem({ id: system.createUuid(), label: initialLabel, count: 1 });
+    const defaultItem = { id: system.createUuid(), label: initialLabel, count: 1 };
+    setNewItem(unsavedItem && initialLabel === '' ? unsavedItem : defaultItem);
+  }
+
+  function closeSheet(item: OtherItem | null): void {
+    setNewItem(null);
+    setUnsavedItem(item);
+  }
+
+  function handleSave(item: OtherItem): void {
+    closeSheet(null);
+    onAdd(item);
   }
 
   if (isAtLimit) {
@@ -39,7 +52,7 @@ export function AddOtherItemButton({ initialLabel, onAdd }: AddOtherItemButtonPr
         onPress={openSheet}
       />
       {newItem && (
-        <OtherItemSheet initialItem={newItem} onSave={onAdd} onDismiss={() => setNewItem(null)} />
+        <OtherItemSheet initialItem={newItem} onSave={handleSave} onDismiss={closeSheet} />
       )}
     </>
   );

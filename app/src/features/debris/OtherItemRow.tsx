@@ -19,6 +19,7 @@ export function OtherItemRow({ itemId }: { itemId: string }): ReactNode {
     return null;
   }
 
+  const closeSheet = (): void => setIsEditing(false);
   const editButton = (
     <Touchable
       aria-label={t('debris.otherItem.editLabel', { label: item.label })}
@@ -42,7 +43,9 @@ export function OtherItemRow({ itemId }: { itemId: string }): ReactNode {
         value={item.count}
         onChange={(count) => updateDebris((debris) => upsertOtherItem(debris, { ...item, count }))}
       />
-      {isEditing && <OtherItemSheet initialItem={item} onDismiss={() => setIsEditing(false)} />}
+      {isEditing && (
+        <OtherItemSheet initialItem={item} onSave={closeSheet} onDismiss={closeSheet} />
+      )}
     </>
   );
 }

@@ -15,8 +15,8 @@ import { useUpdateDebris } from './useUpdateDebris';
 
 interface OtherItemSheetProps {
   initialItem: OtherItem;
-  onSave?: (item: OtherItem) => void;
-  onDismiss: () => void;
+  onSave: (item: OtherItem) => void;
+  onDismiss: (unsavedItem: OtherItem) => void;
 }
 
 /** Adds or edits an item that the catalogue does not list. */
@@ -38,8 +38,7 @@ export function OtherItemSheet({ initialItem, onSave, onDismiss }: OtherItemShee
     }
     const savedItem = { ...item, label: item.label.trim() };
     updateDebris((debris) => upsertOtherItem(debris, savedItem));
-    onSave?.(savedItem);
-    onDismiss();
+    onSave(savedItem);
   }
 
   return (
@@ -48,7 +47,7 @@ export function OtherItemSheet({ initialItem, onSave, onDismiss }: OtherItemShee
       footer={
         <Button label={t(isNew ? 'debris.otherItem.add' : 'common.save')} onPress={saveItem} />
       }
-      onDismiss={onDismiss}
+      onDismiss={() => onDismiss(item)}
     >
       <TextField
         label={t('debris.otherItem.name')}

@@ -11,7 +11,7 @@ export function ParticipantsCard(): ReactNode {
   const { t } = useTranslation();
   const { dive, updateDive } = useDiveForm();
   return (
-    <Card isFlush className="py-2">
+    <Card isFlush className="px-1 py-2">
       <CountRow
         leading={<IconTile icon={UsersRound} />}
         label={t('dive.fields.participants')}

@@ -39,7 +39,7 @@ function Confirmation({ survey }: { survey: SurveyRequest }): ReactNode {
           ? t('review.confirmation.debrisFree')
           : t('review.confirmation.itemCount', { count: countItems(survey) })}
       </AppText>
-      <AppText variant="subtitle" font="medium" color="pale" className="pt-2 text-center">
+      <AppText variant="subtitle" font="medium" color="pale" className="max-w-64 pt-2 text-center">
         {message}
       </AppText>
     </View>

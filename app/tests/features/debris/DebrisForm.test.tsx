@@ -91,6 +91,17 @@ describe('free-text items', () => {
     expect(getDraft().debris.otherItems).toEqual([KETTLE]);
   });
 
+  it('keeps a typed label when the sheet is closed and reopened', async () => {
+    await renderForm();
+    pressText('Add something else');
+    typeText('What is it?', 'Umbrella');
+
+    pressLabel('Close');
+    pressText('Add something else');
+
+    expect(screen.getByLabelText('What is it?')).toHaveDisplayValue('Umbrella');
+  });
+
   it('renames an item', async () => {
     const { getDraft } = await renderForm({ otherItems: [KETTLE] });
     pressLabel('Rename or remove: Kettle');
