@@ -5,7 +5,7 @@ from uuid import uuid4
 import requests
 from websockets.sync.client import connect
 
-from integration_tests.processes import TIMEOUT_SECONDS
+from local_deployment.processes import TIMEOUT_SECONDS
 from surveys.tests.factories import build_jpeg, build_survey_request
 
 

@@ -1,17 +1,20 @@
 """A production deployment on loopback: two API processes, a Celery worker, Redis and SMTP."""
 
 import json
-import sys
-from contextlib import ExitStack
 
-import psycopg
 import pytest
 
-from config.tests.production_environment import build_production_variables, run_management_command
-from devserver.environment import DATABASE_NAME, DATABASE_URL
+from devserver.database import create_database, drop_database, get_database_url
+from devserver.environment import DATABASE_NAME
 from integration_tests.api_client import ApiClient, create_email
-from integration_tests.processes import Process, find_free_port
-from integration_tests.smtp_server import SmtpServer
+from local_deployment.environment import build_production_variables, run_management_command
+from local_deployment.processes import (
+    create_api_process,
+    create_redis_process,
+    create_worker_process,
+    find_free_port,
+)
+from local_deployment.smtp_server import SmtpServer
 
 
 @pytest.fixture(scope="session")
@@ -26,30 +29,23 @@ def storage_directory(tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def database_url():
-    name = f"test_{DATABASE_NAME}_integration"
-    server_url, _, query_string = DATABASE_URL.rpartition(f"/{DATABASE_NAME}")
-    with psycopg.connect(DATABASE_URL, dbname="postgres", autocommit=True) as connection:
-        connection.execute(f'DROP DATABASE IF EXISTS "{name}" WITH (FORCE)')
-        connection.execute(f'CREATE DATABASE "{name}"')
-        yield f"{server_url}/{name}{query_string}"
-        connection.execute(f'DROP DATABASE "{name}" WITH (FORCE)')
+    database_name = f"test_{DATABASE_NAME}_integration"
+    drop_database(database_name)
+    create_database(database_name)
+    yield get_database_url(database_name)
+    drop_database(database_name)
 
 
 @pytest.fixture(scope="session")
 def redis_process(log_directory):
-    port = find_free_port()
-    command = ["redis-server", "--bind", "127.0.0.1", "--port", port, "--save", ""]
-    with Process(command, log_path=log_directory / "redis.log", variables={}, port=port) as process:
-        process.wait_until_listening()
+    with create_redis_process(find_free_port(), log_directory) as process:
         yield process
 
 
 @pytest.fixture(scope="session")
 def smtp_server():
-    server = SmtpServer()
-    server.controller.start()
-    yield server
-    server.controller.stop()
+    with SmtpServer(find_free_port()) as server:
+        yield server
 
 
 @pytest.fixture(scope="session")
@@ -57,7 +53,7 @@ def variables(database_url, redis_process, smtp_server, storage_directory):
     return build_production_variables(
         DATABASE_URL=database_url,
         REDIS_URL=f"redis://127.0.0.1:{redis_process.port}",
-        EMAIL_URL=f"smtp://127.0.0.1:{smtp_server.port}",
+        EMAIL_URL=smtp_server.url,
         STORAGE_OPTIONS=json.dumps({"location": str(storage_directory)}),
     )
 
@@ -66,22 +62,12 @@ def variables(database_url, redis_process, smtp_server, storage_directory):
 def api_clients(variables, log_directory):
     migration = run_management_command(["migrate"], variables)
     assert migration.returncode == 0, migration.stderr
-    with ExitStack() as stack:
-
-        def start_module(log_name, arguments, port=None):
-            command = [sys.executable, "-m", *arguments.split()]
-            log_path = log_directory / log_name
-            process = Process(command, log_path=log_path, variables=variables, port=port)
-            return stack.enter_context(process)
-
-        start_module("worker.log", "celery -A config worker --concurrency 2 --loglevel INFO")
-        api_processes = [
-            start_module("api.log", f"uvicorn config.asgi:application --port {port}", port)
-            for port in (find_free_port(), find_free_port())
-        ]
-        for process in api_processes:
-            process.wait_until_listening()
-        yield [ApiClient(process.port) for process in api_processes]
+    with (
+        create_worker_process(variables, log_directory),
+        create_api_process(find_free_port(), variables, log_directory) as first_process,
+        create_api_process(find_free_port(), variables, log_directory) as second_process,
+    ):
+        yield [ApiClient(first_process.port), ApiClient(second_process.port)]
 
 
 @pytest.fixture

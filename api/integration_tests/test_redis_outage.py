@@ -12,7 +12,6 @@ def redis_outage(request, redis_process, session):
         redis_process.stop()
         yield
         redis_process.start()
-        redis_process.wait_until_listening()
     else:
         redis_process.popen.send_signal(signal.SIGSTOP)
         yield
@@ -45,6 +44,5 @@ def test_health_reports_outage(first_api, redis_outage):
 def test_sign_in_works_after_redis_restart(redis_process, create_session):
     redis_process.stop()
     redis_process.start()
-    redis_process.wait_until_listening()
 
     assert "accessToken" in create_session()

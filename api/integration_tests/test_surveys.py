@@ -1,7 +1,7 @@
 import pytest
 
 from integration_tests.api_client import receive_event
-from integration_tests.processes import wait_until
+from local_deployment.processes import wait_until
 
 
 def receive_until_timeout(websocket, *, timeout_seconds):

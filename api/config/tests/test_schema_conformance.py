@@ -5,7 +5,7 @@ import schemathesis
 from hypothesis import HealthCheck, given, seed, settings
 
 from config.asgi import django_application
-from config.tests.production_environment import API_DIRECTORY
+from local_deployment.environment import API_DIRECTORY
 from surveys.tests.factories import build_survey_request, create_survey_with_photo
 from users.tests.authenticator import SoftwareAuthenticator
 from users.tests.email_requests import EMAIL, request_code

@@ -3,7 +3,7 @@ from django.core.exceptions import ImproperlyConfigured
 
 from config import celery_app
 from config.environment import load_environment
-from config.tests.production_environment import build_production_variables, run_management_command
+from local_deployment.environment import build_production_variables, run_management_command
 
 
 def test_deploy_check_reports_no_issue():

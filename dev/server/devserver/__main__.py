@@ -2,6 +2,7 @@
 
 import argparse
 import os
+import shutil
 
 import django
 import uvicorn
@@ -9,14 +10,14 @@ from django.contrib.auth import get_user_model
 from django.core.management import call_command
 from django.db import connection
 
-from devserver.database import create_database_if_absent, drop_database_and_photos
-from devserver.environment import API_HOST, API_PORT
+from devserver.database import create_database, drop_database, has_database
+from devserver.environment import API_HOST, API_PORT, DATABASE_NAME, STORAGE_DIRECTORY
 
 
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(prog="python -m devserver", description=__doc__)
     parser.add_argument(
-        "--reset", action="store_true", help="first drop the *_e2e or *_bench database and photos"
+        "--reset", action="store_true", help="first drop the *_e2e database and its photos"
     )
     return parser.parse_args()
 
@@ -34,8 +35,10 @@ def load_database() -> None:
 
 def main() -> None:
     if parse_arguments().reset:
-        drop_database_and_photos()
-    create_database_if_absent()
+        drop_database(DATABASE_NAME)
+        shutil.rmtree(STORAGE_DIRECTORY, ignore_errors=True)
+    if not has_database(DATABASE_NAME):
+        create_database(DATABASE_NAME)
     os.environ["DJANGO_SETTINGS_MODULE"] = "devserver.settings"
     django.setup()
     load_database()

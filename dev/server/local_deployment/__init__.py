@@ -1,0 +1,1 @@
+"""The production settings on loopback, for the integration suite and the benchmarks."""
