@@ -29,7 +29,7 @@ class User(AbstractBaseUser):
     display_name = models.CharField(max_length=MAX_DISPLAY_NAME_LENGTH, blank=True)
     units = models.CharField(max_length=8, choices=Units, default=Units.METRIC)
     created_at = models.DateTimeField(auto_now_add=True)
-    # The cursor of this owner's latest survey change; incremented under the row lock.
+    # The cursor of this owner's latest survey change; it only increases, under the row lock.
     change_counter = models.PositiveBigIntegerField(default=0)
 
     USERNAME_FIELD = "email"

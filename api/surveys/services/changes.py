@@ -8,7 +8,9 @@ from users.models import User
 
 def record_change(locked_owner: User) -> int:
     """Return the owner's next change number, and notify the owner's devices after commit."""
-    locked_owner.change_counter += 1
+    # A database restore rewinds the counter. The clock keeps new numbers above devices' cursors.
+    now_ms = int(timezone.now().timestamp() * 1000)
+    locked_owner.change_counter = max(locked_owner.change_counter + 1, now_ms)
     locked_owner.save(update_fields=["change_counter"])
     run_after_commit(lambda: _publish_surveys_change(events.get_owner_group(locked_owner.id)))
     return locked_owner.change_counter

@@ -5,7 +5,7 @@ import pytest
 from catalog.item_types import ITEM_TYPE_IDS
 from catalog.tests.factories import TaxonFactory
 from surveys.tests.factories import build_debris_count, build_wildlife_record, create_survey
-from surveys.tests.helpers import PHOTO_ID, SURVEY_PATH, post_photo, put_survey
+from surveys.tests.helpers import PHOTO_ID, SURVEY_PATH, get_changes, post_photo, put_survey
 
 
 @pytest.fixture(params=[1, 105], ids=["1 row", "105 rows"])
@@ -62,6 +62,7 @@ def test_list_query_count(
 
 def test_list_without_changes_only_authenticates(user_client, django_assert_num_queries):
     put_survey(user_client)
+    cursor = get_changes(user_client)["nextCursor"]
 
     with django_assert_num_queries(1):
-        user_client.get("/surveys", {"cursor": 1})
+        get_changes(user_client, cursor)
