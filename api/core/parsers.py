@@ -13,7 +13,6 @@ class JSONParser(parsers.JSONParser):
         parser_context: Mapping[str, Any] | None = None,
     ) -> dict[str, Any]:
         try:
-            # JSON is always UTF-8 (RFC 8259); the request's charset could name any Python codec.
-            return super().parse(stream, media_type, {"encoding": "utf-8"})
+            return super().parse(stream, media_type, parser_context)
         except RecursionError as error:
             raise ParseError("The JSON body is nested too deeply.") from error

@@ -1,3 +1,4 @@
+from contextlib import suppress
 from io import BytesIO
 
 from PIL import Image, ImageOps
@@ -17,12 +18,15 @@ def create_thumbnail(jpeg: bytes) -> bytes:
                 raise _build_dimensions_error()
             # verify() checks nothing for JPEG. A scaled decode detects truncation cheaply.
             image.draft("RGB", THUMBNAIL_SIZE_PX)
-            thumbnail = ImageOps.exif_transpose(image).convert("RGB")
+            thumbnail = image.convert("RGB")
     except Image.DecompressionBombError as error:
         raise _build_dimensions_error() from error
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidPhoto from error
     thumbnail.thumbnail(THUMBNAIL_SIZE_PX)
+    # Malformed EXIF raises IndexError, TypeError, struct.error and more; the pixels are valid.
+    with suppress(Exception):
+        ImageOps.exif_transpose(thumbnail, in_place=True)
     output = BytesIO()
     thumbnail.save(output, "JPEG", quality=THUMBNAIL_QUALITY)
     return output.getvalue()

@@ -95,6 +95,14 @@ async def test_token_of_a_revoked_session_closes_the_socket(access_token, user):
         assert await socket.receive_output(TIMEOUT_SECONDS) == UNAUTHORIZED_CLOSE
 
 
+async def test_unknown_path_is_refused():
+    socket = WebsocketCommunicator(application, "/unknown")
+
+    is_connected, _close_code = await socket.connect(TIMEOUT_SECONDS)
+
+    assert not is_connected
+
+
 async def test_socket_closes_at_the_authentication_timeout(monkeypatch):
     monkeypatch.setattr("impact.consumers.AUTHENTICATION_TIMEOUT_SECONDS", 0)
 

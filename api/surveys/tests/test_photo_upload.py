@@ -1,7 +1,7 @@
 from io import BytesIO
 
 import pytest
-from PIL import Image
+from PIL import ExifTags, Image
 
 from core.tests.helpers import get_errors
 from surveys.tests.factories import build_jpeg, list_stored_files
@@ -27,6 +27,13 @@ def build_jpeg_with_declared_size(side_px):
     size_offset = jpeg.index(b"\xff\xc0") + 5
     jpeg[size_offset : size_offset + 4] = side_px.to_bytes(2) * 2
     return bytes(jpeg)
+
+
+def build_jpeg_with_mistyped_exif_tag():
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Camera"})
+    text_tag, number_tag = ExifTags.Base.Make.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2)
+    return build_jpeg(exif=exif.tobytes().replace(text_tag, number_tag))
 
 
 def test_put_lists_only_the_photos_not_yet_uploaded(user_client):
@@ -96,6 +103,7 @@ def test_revision_can_reorder_photos(user_client):
         pytest.param(lambda: build_jpeg().ljust(10 * 1024 * 1024), id="10 MB"),
         pytest.param(lambda: build_jpeg(progressive=True), id="progressive"),
         pytest.param(lambda: build_jpeg(exif=b"Exif\x00\x00malformed"), id="malformed EXIF"),
+        pytest.param(build_jpeg_with_mistyped_exif_tag, id="mistyped EXIF tag"),
     ],
 )
 def test_valid_jpeg_is_accepted(user_client, build_body):
