@@ -9,7 +9,7 @@ from catalog.serializers import TaxonQuerySerializer, TaxonSerializer
 
 class TaxonListView(APIView):
     @extend_schema(
-        operation_id="searchTaxa",
+        operation_id="search_taxa",
         parameters=[TaxonQuerySerializer],
         responses=TaxonSerializer(many=True),
     )

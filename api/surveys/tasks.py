@@ -8,6 +8,7 @@ from django.utils import timezone
 from surveys import events, photo_files
 from surveys.models import Photo
 from surveys.selectors.totals import get_global_totals
+from surveys.serializers.totals import GlobalTotalsSerializer
 
 # An upload saves its files before it commits the row that refers to them.
 MIN_ORPHAN_AGE = timedelta(hours=24)
@@ -17,9 +18,8 @@ MIN_ORPHAN_AGE = timedelta(hours=24)
 def broadcast_totals_change() -> None:
     # Released before the read, so that a later commit schedules another broadcast.
     events.release_broadcast(events.TOTALS_GROUP)
-    totals = get_global_totals()
-    counts = {"surveys": totals.survey_count, "items": totals.item_count, "kg": totals.weight_kg}
-    events.send_event(events.TOTALS_GROUP, {"type": "totalsChanged", "globalTotals": counts})
+    totals = GlobalTotalsSerializer(get_global_totals()).data
+    events.send_event(events.TOTALS_GROUP, {"type": "totalsChanged", "globalTotals": totals})
 
 
 @shared_task

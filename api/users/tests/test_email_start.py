@@ -72,6 +72,11 @@ def test_start_limits_each_ip_address_to_200_sends_an_hour():
     exhaust_ip_limit()
 
     assert post_start().status_code == 429
+
+
+def test_ip_limit_does_not_affect_other_ip_address():
+    exhaust_ip_limit()
+
     assert post_start(REMOTE_ADDR="192.0.2.7").status_code == 204
 
 

@@ -91,10 +91,15 @@ def test_refresh_ignores_expired_bearer_token(tokens, clock):
     assert client.post("/auth/refresh", {"refreshToken": tokens.refresh_token}).status_code == 200
 
 
-def test_sign_out_revokes_both_tokens(tokens):
+def test_sign_out_revokes_refresh_token(tokens):
     post_sign_out(tokens.refresh_token)
 
     assert post_refresh(tokens.refresh_token).status_code == 401
+
+
+def test_sign_out_revokes_access_token(tokens):
+    post_sign_out(tokens.refresh_token)
+
     assert create_bearer_client(tokens.access_token).get("/account").status_code == 401
 
 
