@@ -13,6 +13,7 @@ export function createMap(appearance: MapAppearance): MapLibreMap {
     container: 'map',
     style: {
       version: 8,
+      transition: { duration: 0 },
       state: Object.fromEntries(
         listMapColors(appearance).map(([name, color]) => [name, { default: color }]),
       ),
@@ -29,5 +30,7 @@ export function createMap(appearance: MapAppearance): MapLibreMap {
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
+  map.on('render', () => map.getContainer().setAttribute('aria-busy', 'true'));
+  map.on('idle', () => map.getContainer().setAttribute('aria-busy', 'false'));
   return map;
 }

@@ -19,6 +19,10 @@ function listMultiples(min: number, max: number, step: number): number[] {
   return Array.from({ length: 3 * visibleCount }, (_, index) => (firstIndex + index) * step);
 }
 
+function getEnds(values: number[]): number[] {
+  return [Math.min(...values), Math.max(...values)];
+}
+
 function createGridFeature(map: MapLibreMap, cellSideM: number): Feature {
   const bounds = map.getBounds();
   const latStep = cellSideM / DEGREE_LENGTH_M;
@@ -29,8 +33,8 @@ function createGridFeature(map: MapLibreMap, cellSideM: number): Feature {
   return createFeature({
     type: 'MultiLineString',
     coordinates: [
-      ...latitudes.map((lat) => longitudes.map((lng) => [lng, lat])),
-      ...longitudes.map((lng) => latitudes.map((lat) => [lng, lat])),
+      ...latitudes.map((lat) => getEnds(longitudes).map((lng) => [lng, lat])),
+      ...longitudes.map((lng) => getEnds(latitudes).map((lat) => [lng, lat])),
     ],
   });
 }

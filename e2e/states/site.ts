@@ -16,8 +16,9 @@ test('site states without a position', async ({ page, signedInAccount }) => {
   await expect(site.getButton('Settings')).toBeVisible();
   await captureState(page, 'site-location-denied');
 
+  await wizard.closeWizard();
   await site.map.deferLocation();
-  await site.getButton('Go to my position').click();
+  await wizard.openNewSurvey();
   await expect(page.getByText('Finding your position…')).toBeVisible();
   await captureState(page, 'site-locating');
 
@@ -44,19 +45,17 @@ test('site states while drawing', async ({ page, signedInAccount }) => {
   await site.fillDetails();
   await captureState(page, 'site-drawing');
 
+  await site.map.drawPoints([[25, 6]]);
+  await captureState(page, 'site-crossing-edges');
+
+  await site.getButton('Undo').click();
   await site.getButton('Full-screen map').click();
   await site.map.expectScale('20 m');
   await site.map.pointHandles.nth(1).tap();
   await expect(site.getButton('Remove point').last()).toBeVisible();
   await captureState(page, 'site-full-screen-map');
 
-  await site.getButton('Remove point').last().click();
   await site.getButton('Done').click();
-  await expect(site.map.pointHandles).toHaveCount(3);
-  await site.map.drawPoints([[11, 16]]);
-  await captureState(page, 'site-crossing-edges');
-
-  await site.getButton('Undo').click();
   await site.map.reportFailure();
   await expect(site.getButton('Enter by hand')).toBeVisible();
   await captureState(page, 'site-map-failed');

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { LOCAL_DIRECTORY } from '../../dev/scripts/paths';
 import { findAxeViolations, findClippedTexts, findSmallControls } from './layoutAudit';
 import { updatePreviewDevice } from './previewDevice';
+import { waitForMaps } from './waitForMaps';
 
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -49,6 +50,7 @@ async function applyVariant(page: Page, variant: (typeof VARIANTS)[number]) {
   await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.setViewportSize(viewport);
   await page.waitForTimeout(RELAYOUT_DELAY_MS);
+  await waitForMaps(page);
 }
 
 /** Writes the current screen as a PNG in each variant, and audits its layout and accessibility. */

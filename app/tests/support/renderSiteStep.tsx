@@ -1,4 +1,6 @@
+import { screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
+import { DraftProvider } from '../../src/features/wizard/DraftProvider';
 import { createSiteDraft, type SiteDraft } from '../../src/models/site/siteDraft';
 import { SiteStepScreen } from '../../src/screens/wizard/SiteStepScreen';
 import type { Position } from '../../src/types/api';
@@ -23,11 +25,17 @@ export async function renderSiteStep({
   ...options
 }: TestServicesOptions & { site?: SiteDraft } = {}) {
   const draft = buildDraft({ step: 'site', site });
-  const { adapters, getDraft } = await renderInWizard(<SiteStepScreen />, {
+  const { adapters, getDraft } = await renderInWizard(<></>, {
     ...options,
     draft,
     isOnline: false,
   });
+  // Mounted inside act, since the step reads the page and asks for the location as it mounts.
+  await screen.rerenderAsync(
+    <DraftProvider initialDraft={draft}>
+      <SiteStepScreen />
+    </DraftProvider>,
+  );
   const mapPage = await startMapPage(adapters.htmlView);
   return {
     ...mapPage,

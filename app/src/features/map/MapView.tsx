@@ -20,6 +20,8 @@ export interface MapViewProps {
   hasControls?: boolean;
   /** Buttons below the zoom buttons. */
   children?: ReactNode;
+  /** Offered while the map is taking too long to open. */
+  timeoutAction?: ReactNode;
   onGesture?: (message: GestureMessage) => void;
   onFailure?: () => void;
 }
@@ -33,6 +35,7 @@ export function MapView({
   bottomInset = 0,
   hasControls = false,
   children,
+  timeoutAction,
   onGesture,
   onFailure,
 }: MapViewProps): ReactNode {
@@ -40,7 +43,7 @@ export function MapView({
   const { HtmlView } = useAdapters();
   const { colorScheme } = useTheme();
   const { units, languageTag } = useLocale();
-  const { status, html, htmlViewRef, postMessage, handleMessage, handleFailure } =
+  const { status, hasTimedOut, html, htmlViewRef, postMessage, handleMessage, handleFailure } =
     useMapPage(onGesture);
   const isStarted = status === 'started' || status === 'rendered';
 
@@ -99,7 +102,11 @@ export function MapView({
           onFailure={handleFailure}
         />
       )}
-      {status !== 'rendered' && <MapPlaceholder message={t('site.map.loading')} />}
+      {status !== 'rendered' && (
+        <MapPlaceholder message={hasTimedOut ? t('site.map.slow') : t('site.map.loading')}>
+          {hasTimedOut && timeoutAction}
+        </MapPlaceholder>
+      )}
       {status === 'rendered' && hasControls && (
         <MapControls
           bottomInset={bottomInset}

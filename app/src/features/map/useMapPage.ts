@@ -13,6 +13,8 @@ type MapPageStatus = 'loading' | 'started' | 'rendered' | 'failed';
 
 interface MapPage {
   status: MapPageStatus;
+  /** A timeout is not a failure: a page that is off screen renders only once it is shown. */
+  hasTimedOut: boolean;
   /** Null until the page's asset has been read. */
   html: string | null;
   htmlViewRef: RefObject<HtmlViewHandle | null>;
@@ -28,17 +30,17 @@ export function useMapPage(onGesture?: (message: GestureMessage) => void): MapPa
   const [html, setHtml] = useState<string | null>(null);
   const [status, setStatus] = useState<MapPageStatus>('loading');
   const [hasFailed, setHasFailed] = useState(false);
+  const [hasTimedOut, setHasTimedOut] = useState(false);
   const handleFailure = useCallback(() => setHasFailed(true), []);
-  const isRendered = status === 'rendered';
 
   useEffect(() => {
     mapAssets.readPageHtml().then(setHtml, handleFailure);
   }, [mapAssets, handleFailure]);
 
   useEffect(() => {
-    const timeoutId = isRendered ? undefined : setTimeout(handleFailure, RENDER_TIMEOUT_MS);
+    const timeoutId = setTimeout(() => setHasTimedOut(true), RENDER_TIMEOUT_MS);
     return () => clearTimeout(timeoutId);
-  }, [isRendered, handleFailure]);
+  }, []);
 
   const postMessage = useCallback((message: AppMessage) => {
     htmlViewRef.current?.postMessage(JSON.stringify(message));
@@ -73,6 +75,7 @@ export function useMapPage(onGesture?: (message: GestureMessage) => void): MapPa
 
   return {
     status: hasFailed ? 'failed' : status,
+    hasTimedOut,
     html,
     htmlViewRef,
     postMessage,

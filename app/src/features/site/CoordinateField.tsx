@@ -20,6 +20,7 @@ const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone
 interface CoordinateFieldProps<FieldAxis extends Axis> {
   axis: FieldAxis;
   value: CoordinateInput<FieldAxis>;
+  hint?: string;
   error?: string;
   onChange: (value: CoordinateInput<FieldAxis>) => void;
   /** The user entered both coordinates in this field. */
@@ -29,6 +30,7 @@ interface CoordinateFieldProps<FieldAxis extends Axis> {
 export function CoordinateField<FieldAxis extends Axis>({
   axis,
   value,
+  hint,
   error,
   onChange,
   onPairChange,
@@ -61,6 +63,7 @@ export function CoordinateField<FieldAxis extends Axis>({
     <TextField
       label={t(`site.coordinates.${axis}`)}
       value={value.text}
+      hint={hint}
       error={isTyping ? undefined : error}
       keyboardType={KEYBOARD_TYPE}
       returnKeyType="done"

@@ -1,3 +1,4 @@
+import Locate from 'lucide-react-native/icons/locate';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,13 +6,16 @@ import { Notice } from '../../components/Notice';
 import { useAdapters } from '../../hooks/useAdapters';
 import type { DeviceLocation } from './useDeviceLocation';
 
-/** Explains why "Go to my position" did not move the map. */
+/** Explains why "Go to my position" has not moved the map. */
 export function LocationNotice({ location }: { location: DeviceLocation }): ReactNode {
   const { t } = useTranslation();
   const { system } = useAdapters();
-  const { status, isRequestedByUser } = location;
-  if (!isRequestedByUser || status === 'locating' || status === 'located') {
+  const { status, device, isRequestedByUser } = location;
+  if (!isRequestedByUser || status === 'located') {
     return null;
+  }
+  if (status === 'locating') {
+    return !device && <Notice tone="primary" icon={Locate} message={t('site.location.locating')} />;
   }
   const settingsAction = {
     label: t('site.location.openSettings'),

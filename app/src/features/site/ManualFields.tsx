@@ -1,7 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useLocale } from '../../hooks/useLocale';
 import { createCoordinateInputs } from '../../models/site/coordinateInputs';
@@ -19,9 +18,6 @@ export function ManualFields({ editor }: { editor: SiteEditor }): ReactNode {
   return (
     <>
       <FieldAnchor fields={['manualLatitude', 'manualLongitude']} className="gap-3 pt-1">
-        <AppText variant="caption" color="muted">
-          {t('site.coordinates.hint')}
-        </AppText>
         <CoordinateField
           axis="latitude"
           value={site.manualLatitude}
@@ -32,6 +28,7 @@ export function ManualFields({ editor }: { editor: SiteEditor }): ReactNode {
         <CoordinateField
           axis="longitude"
           value={site.manualLongitude}
+          hint={t('site.coordinates.hint')}
           error={errors.manualLongitude}
           onChange={(manualLongitude) => updateSite({ manualLongitude })}
           onPairChange={updateSite}

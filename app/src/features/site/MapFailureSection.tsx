@@ -1,9 +1,8 @@
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { EnterByHandButton } from './EnterByHandButton';
 import { GeometryTypeControl } from './GeometryTypeControl';
 import type { SiteEditor } from './useSiteEditor';
 
@@ -23,14 +22,7 @@ export function MapFailureSection({ editor, onRetry }: MapFailureSectionProps): 
         message={t('site.map.failed')}
         action={{ label: t('common.tryAgain'), onPress: onRetry }}
       />
-      {editor.site.geometryType !== 'manual' && (
-        <Button
-          variant="outline"
-          icon={PencilLine}
-          label={t('site.map.enterByHand')}
-          onPress={() => editor.selectGeometryType('manual')}
-        />
-      )}
+      <EnterByHandButton editor={editor} />
     </View>
   );
 }

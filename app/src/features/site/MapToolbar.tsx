@@ -60,7 +60,9 @@ export function MapToolbar({ editor }: { editor: SiteEditor }): ReactNode {
   const isCompact = useIsCompactLayout();
   const { site, camera, location, overlay } = editor;
   const hasSelectedPoint = overlay.selectedPointIndex !== null;
-  const hint = camera.isZoomedOut ? location.status : getEditingHint(site, hasSelectedPoint);
+  // After a request by the user, LocationNotice reports the status.
+  const zoomHint = location.isRequestedByUser ? 'located' : location.status;
+  const hint = camera.isZoomedOut ? zoomHint : getEditingHint(site, hasSelectedPoint);
 
   return (
     <>

@@ -1,10 +1,11 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import designTokens from '../../config/designTokens.json';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { EnterByHandButton } from './EnterByHandButton';
 import { FullScreenSiteMap } from './FullScreenSiteMap';
 import { GeometryTypeControl } from './GeometryTypeControl';
 import { SiteMap } from './SiteMap';
@@ -39,9 +40,17 @@ export function SiteMapSection({
     ? Math.max(MIN_HEIGHT_FOR_CONTROLS, Math.round(windowHeight * WINDOW_HEIGHT_FRACTION))
     : READ_ONLY_HEIGHT;
 
-  function toggleFullScreen(): void {
+  function openFullScreen(): void {
+    Keyboard.dismiss();
     editor.camera.retainCamera();
-    setIsFullScreen(!isFullScreen);
+    setIsFullScreen(true);
+  }
+
+  function closeFullScreen(): void {
+    editor.camera.retainCamera();
+    // A site drawn full screen can be larger than the inline map.
+    editor.camera.frameSite(editor.site);
+    setIsFullScreen(false);
   }
 
   return (
@@ -61,6 +70,7 @@ export function SiteMapSection({
           topInset={topInset}
           bottomInset={FORM_OVERLAP}
           hasControls={isEditable}
+          timeoutAction={<EnterByHandButton editor={editor} />}
           onGesture={isFullScreen ? undefined : editor.handleGesture}
           onFailure={onFailure}
         >
@@ -68,12 +78,12 @@ export function SiteMapSection({
             icon={Maximize2}
             label={t('site.map.fullScreen')}
             color="primary"
-            onPress={toggleFullScreen}
+            onPress={openFullScreen}
           />
         </SiteMap>
       </View>
       {isFullScreen && (
-        <FullScreenSiteMap editor={editor} onDismiss={toggleFullScreen} onFailure={onFailure} />
+        <FullScreenSiteMap editor={editor} onDismiss={closeFullScreen} onFailure={onFailure} />
       )}
     </View>
   );

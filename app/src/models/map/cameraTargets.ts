@@ -11,10 +11,10 @@ export const COAST_ZOOM = 11;
 const MAX_POLYGON_ZOOM = 20;
 const CIRCLE_POINT_COUNT = 48;
 
-// The map raises the zoom until the world fills its height.
+// This centre puts the open Pacific under the map's buttons.
 export const WORLD_TARGET: CameraTarget = {
   kind: 'camera',
-  camera: { center: { lat: 15, lng: 10 }, zoom: -0.4 },
+  camera: { center: { lat: 15, lng: 55 }, zoom: -0.4 },
 };
 
 export function createCirclePoints(center: Position, radiusM: number): Position[] {

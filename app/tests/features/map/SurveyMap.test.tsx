@@ -10,7 +10,8 @@ const SITE = { siteName: 'Salt Pier', position: BONAIRE, polygon: [] };
 const FAILURE_TEXT = 'The map could not open.';
 
 async function renderMap(element = <SurveyMap site={SITE} />) {
-  const { adapters } = await renderWithProviders(element);
+  const { adapters } = await renderWithProviders(<></>);
+  await screen.rerenderAsync(element);
   return { adapters, ...(await startMapPage(adapters.htmlView)) };
 }
 
@@ -65,19 +66,31 @@ it('fails when a tile read is rejected', async () => {
 it('fails when the page asset is unreadable', async () => {
   const adapters = createFakeAdapters();
   adapters.mapAssets.pageHtml = null;
+  await renderWithProviders(<></>, { adapters });
 
-  await renderWithProviders(<SurveyMap site={SITE} />, { adapters });
+  await screen.rerenderAsync(<SurveyMap site={SITE} />);
 
   expect(await screen.findByText(FAILURE_TEXT)).toBeOnTheScreen();
 });
 
-it('fails when the page has not rendered after 20 s', async () => {
-  await renderWithProviders(<></>);
+async function renderMapUntilTimeout() {
+  const { adapters } = await renderWithProviders(<></>);
   jest.useFakeTimers();
   screen.rerender(<SurveyMap site={SITE} />);
 
   await act(() => jest.advanceTimersByTimeAsync(20_000));
   jest.useRealTimers();
+  return adapters.htmlView;
+}
 
-  expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+it('says so when the page has not rendered after 20 s', async () => {
+  await renderMapUntilTimeout();
+
+  expect(screen.getByText('The map is slow to open.')).toBeOnTheScreen();
+});
+
+it('still shows a page that renders after the timeout', async () => {
+  await startMapPage(await renderMapUntilTimeout());
+
+  expect(screen.queryByText(/The map/)).toBeNull();
 });

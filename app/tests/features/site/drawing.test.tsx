@@ -102,6 +102,19 @@ describe('after the renderer is terminated', () => {
     expect(listMessages('setOverlay')).toMatchObject([{ overlay: { polygon: SQUARE } }]);
   });
 
+  it('offers entry by hand again when the retry times out', async () => {
+    const { adapters, getSite } = await renderSquare();
+    act(() => adapters.htmlView.getProps().onFailure());
+    jest.useFakeTimers();
+    fireEvent.press(screen.getByText('Try again'));
+    await act(() => jest.advanceTimersByTimeAsync(20_000));
+    jest.useRealTimers();
+
+    fireEvent.press(screen.getByText('Enter by hand'));
+
+    expect(getSite().geometryType).toBe('manual');
+  });
+
   it('returns to the last view after a retry', async () => {
     const camera = { center: BONAIRE, zoom: 17 };
     const { adapters, sendMessages } = await renderSiteStep();
