@@ -1,7 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { CodeForm } from '../../../src/features/auth/CodeForm';
 import { renderWithProviders } from '../../support/renderWithProviders';
 import { TEST_EMAIL } from '../../support/testServices';
+
+// A mutation notifies from a timer, which can fire between two awaited queries.
+notifyManager.setNotifyFunction((notifyObservers) => act(notifyObservers));
 
 async function renderCodeForm() {
   const testServices = await renderWithProviders(
