@@ -1,16 +1,11 @@
 from django.contrib.postgres.search import SearchQuery, SearchRank
 from django.db.models import BooleanField, ExpressionWrapper, F, Q, QuerySet
-from rapidfuzz import process
-from rapidfuzz.distance import OSA
 
 from catalog.models import SEARCH_CONFIG, Taxon
-from catalog.taxon_data import get_taxon_vocabulary
+from catalog.spelling import find_spellings, is_known_prefix
 from catalog.text import split_search_words
 
 MAX_RESULT_COUNT = 25
-MAX_CORRECTION_COUNT = 5
-CHARACTERS_PER_EDIT = 4
-MAX_EDIT_DISTANCE = 2
 
 
 def search_taxa(query: str) -> list[Taxon]:
@@ -21,9 +16,11 @@ def search_taxa(query: str) -> list[Taxon]:
     words = split_search_words(query)
     if not words:
         return []
-    return _find_taxa([[word] for word in words]) or _find_taxa(
-        [_find_corrections(word) for word in words]
-    )
+    taxa = _find_taxa([[word] if is_known_prefix(word) else find_spellings(word) for word in words])
+    # A misspelt word can start another name's word, as "gren" in "gren turtle" starts "grenadier".
+    if not taxa and any(map(is_known_prefix, words)):
+        return _find_taxa([find_spellings(word) for word in words])
+    return taxa
 
 
 def find_unknown_taxon_ids(taxon_ids: set[int]) -> set[int]:
@@ -32,18 +29,6 @@ def find_unknown_taxon_ids(taxon_ids: set[int]) -> set[int]:
 
 def _select_taxa() -> QuerySet[Taxon]:
     return Taxon.objects.only("common_name", "scientific_name", "taxon_group")
-
-
-def _find_corrections(word: str) -> list[str]:
-    """Return the vocabulary's words near to word, nearest first, followed by word itself."""
-    matches = process.extract(
-        word,
-        get_taxon_vocabulary(),
-        scorer=OSA.distance,
-        score_cutoff=min(len(word) // CHARACTERS_PER_EDIT, MAX_EDIT_DISTANCE),
-        limit=MAX_CORRECTION_COUNT,
-    )
-    return [*(match for match, _distance, _index in matches), word]
 
 
 def _find_taxa(spellings_by_word: list[list[str]]) -> list[Taxon]:

@@ -1,5 +1,3 @@
-from functools import cache
-
 from catalog.data_files import read_data_rows
 from catalog.models import Taxon, TaxonGroup
 from catalog.text import normalize_name
@@ -7,12 +5,6 @@ from catalog.text import normalize_name
 
 def read_taxa() -> list[Taxon]:
     return [_build_taxon(row) for row in read_data_rows("taxa.csv")]
-
-
-@cache
-def get_taxon_vocabulary() -> list[str]:
-    names = (name for taxon in read_taxa() for name in taxon.search_names)
-    return sorted({word for name in names for word in name.split()})
 
 
 def _build_taxon(row: dict[str, str]) -> Taxon:

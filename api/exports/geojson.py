@@ -7,7 +7,7 @@ from shapely import MultiPolygon, Polygon, box, get_parts, orient_polygons
 from shapely.affinity import translate
 from shapely.geometry import mapping
 
-from surveys.geometry import build_ring
+from surveys.geometry import build_ring, is_clockwise
 from surveys.models import Survey
 
 
@@ -37,9 +37,13 @@ def build_geometry(survey: Survey) -> dict[str, Any]:
     if not survey.polygon:
         return {"type": "Point", "coordinates": [survey.longitude, survey.latitude]}
     ring = build_ring(survey.polygon)
-    if all(-180 <= longitude <= 180 for longitude, _latitude in ring):
-        return mapping(orient_polygons(Polygon(ring)))
-    return mapping(orient_polygons(_cut_at_antimeridian(Polygon(ring))))
+    if any(abs(longitude) > 180 for longitude, _latitude in ring):
+        return mapping(orient_polygons(_cut_at_antimeridian(Polygon(ring))))
+    # The common case avoids shapely, whose conversions take most of a polygon's export time.
+    coordinates = [*ring, ring[0]]
+    if is_clockwise(ring):
+        coordinates.reverse()
+    return {"type": "Polygon", "coordinates": [coordinates]}
 
 
 def _cut_at_antimeridian(unwrapped_polygon: Polygon) -> MultiPolygon:

@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import OuterRef
+from django.db.models import Func, JSONField, OuterRef
 from django.db.models.functions import JSONObject
 
 from surveys.models import DebrisCount, Survey, WildlifeRecord
@@ -38,13 +38,12 @@ def iterate_survey_records(owner_id: UUID | None) -> Iterator[SurveyRecord]:
         yield SurveyRecord(survey, survey.debris_rows, survey.wildlife_rows)
 
 
-def _select_debris_rows() -> ArraySubquery:
+def _select_debris_rows() -> Func:
     row = JSONObject(item_type_id="item_type_id", count="count", other_label="other_label")
-    debris_counts = DebrisCount.objects.filter(survey=OuterRef("id")).order_by("index")
-    return ArraySubquery(debris_counts.values(row=row))
+    return _select_json_array(DebrisCount, row)
 
 
-def _select_wildlife_rows() -> ArraySubquery:
+def _select_wildlife_rows() -> Func:
     row = JSONObject(
         id="id",
         taxon_id="taxon_id",
@@ -56,5 +55,10 @@ def _select_wildlife_rows() -> ArraySubquery:
         count="count",
         entangling_item_type_id="entangling_item_type_id",
     )
-    wildlife_records = WildlifeRecord.objects.filter(survey=OuterRef("id")).order_by("index")
-    return ArraySubquery(wildlife_records.values(row=row))
+    return _select_json_array(WildlifeRecord, row)
+
+
+def _select_json_array(model: type[DebrisCount | WildlifeRecord], row: JSONObject) -> Func:
+    """Select a survey's rows as one JSON value, which Python parses with one call."""
+    rows = model.objects.filter(survey=OuterRef("id")).order_by("index").values(row=row)
+    return Func(ArraySubquery(rows), function="to_jsonb", output_field=JSONField())

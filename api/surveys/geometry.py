@@ -36,15 +36,23 @@ def is_self_intersecting(ring: Ring) -> bool:
 
 
 def calculate_ring_area_m2(ring: Ring) -> float:
-    """Apply the spherical shoelace formula to a ring of either winding."""
-    edge_sum = math.fsum(
-        math.radians(end_lng - start_lng)
-        * (math.sin(math.radians(start_lat)) + math.sin(math.radians(end_lat)))
-        for (start_lng, start_lat), (end_lng, end_lat) in pairwise(ring + ring[:1])
-    )
-    return abs(edge_sum) * EARTH_RADIUS_M**2 / 2
+    return abs(_calculate_signed_area_m2(ring))
+
+
+def is_clockwise(ring: Ring) -> bool:
+    return _calculate_signed_area_m2(ring) > 0
 
 
 def round_area_m2(area_m2: float) -> int:
     """Round half up, after rounding to six decimals: 25 * 2.3 is 57.49999999999999 as a float."""
     return math.floor(round(area_m2, 6) + 0.5)
+
+
+def _calculate_signed_area_m2(ring: Ring) -> float:
+    """Apply the spherical shoelace formula, whose result is positive for a clockwise ring."""
+    edge_sum = math.fsum(
+        math.radians(end_lng - start_lng)
+        * (math.sin(math.radians(start_lat)) + math.sin(math.radians(end_lat)))
+        for (start_lng, start_lat), (end_lng, end_lat) in pairwise(ring + ring[:1])
+    )
+    return edge_sum * EARTH_RADIUS_M**2 / 2

@@ -1,3 +1,4 @@
+import math
 from contextlib import suppress
 from io import BytesIO
 
@@ -6,7 +7,7 @@ from PIL import Image, ImageOps
 from surveys import limits
 from surveys.errors import InvalidPhoto
 
-THUMBNAIL_SIZE_PX = (480, 480)
+THUMBNAIL_SIDE_PX = 480
 THUMBNAIL_QUALITY = 80
 
 
@@ -17,13 +18,14 @@ def create_thumbnail(jpeg: bytes) -> bytes:
             if max(image.size) > limits.MAX_PHOTO_SIDE_PX:
                 raise _build_dimensions_error()
             # verify() checks nothing for JPEG. A scaled decode detects truncation cheaply.
-            image.draft("RGB", THUMBNAIL_SIZE_PX)
+            scale = THUMBNAIL_SIDE_PX / max(image.size)
+            image.draft("RGB", (math.ceil(image.width * scale), math.ceil(image.height * scale)))
             thumbnail = image.convert("RGB")
     except Image.DecompressionBombError as error:
         raise _build_dimensions_error() from error
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidPhoto from error
-    thumbnail.thumbnail(THUMBNAIL_SIZE_PX)
+    thumbnail.thumbnail((THUMBNAIL_SIDE_PX, THUMBNAIL_SIDE_PX))
     # Malformed EXIF raises IndexError, TypeError, struct.error and more; the pixels are valid.
     with suppress(Exception):
         ImageOps.exif_transpose(thumbnail, in_place=True)

@@ -64,6 +64,7 @@ def test_best_match_is_first(user_client, query, expected_name):
         ("trutle", "Sea turtle"),
         ("hawsbill", "Hawksbill turtle"),
         ("gren turtle", "Green turtle"),
+        ("gren trutle", "Green turtle"),
         ("octapus", "Octopus"),
     ],
 )
@@ -118,9 +119,10 @@ def test_invalid_query_is_rejected(user_client, query, code):
     assert get_errors(user_client.get("/taxa", {"q": query})) == [("q", code)]
 
 
-def test_search_is_one_query_after_authentication(user_client, django_assert_num_queries):
+@pytest.mark.parametrize("query", ["shark", "whale shrak", "zzzzqqqq"])
+def test_search_is_one_query_after_authentication(user_client, query, django_assert_num_queries):
     with django_assert_num_queries(2):
-        search_names(user_client, "shark")
+        search_names(user_client, query)
 
 
 def test_every_taxon_has_a_declared_group(db):
