@@ -136,6 +136,7 @@ export function buildExtremeSurvey() {
     country: 'GS',
     transectLengthM: 1000,
     transectWidthM: 1000,
+    areaM2: 1_000_000,
     totalWeightKg: 50_000,
     durationMin: 599,
   });

@@ -51,7 +51,9 @@ function openConnection({
     if (isClosed) return;
     const authentication: LiveAuthentication = { accessToken };
     socket = new WebSocket(`${services.apiUrl.replace(/^http/, 'ws')}/ws`);
-    socket.onopen = () => socket?.send(JSON.stringify(authentication));
+    // Android ignores close() on a socket that is still connecting.
+    socket.onopen = () =>
+      isClosed ? socket?.close() : socket?.send(JSON.stringify(authentication));
     socket.onmessage = ({ data }) => {
       const event = parseLiveEvent(data);
       if (isClosed || !event) return;

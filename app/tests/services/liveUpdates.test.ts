@@ -39,6 +39,15 @@ it('closes the socket in the background', async () => {
   expect(socket.isClosed).toBe(true);
 });
 
+it('sends no token on a socket that opens after it was closed', async () => {
+  const { socket, adapters } = await startConnectedPhone();
+  adapters.appLifecycle.setForeground(false);
+
+  socket.onopen();
+
+  expect(socket.sentMessages).toEqual([]);
+});
+
 it('closes the socket at sign-out', async () => {
   const { socket, services } = await startConnectedPhone();
 

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import surveyLimits from '../../generated/surveyLimits.json';
 import type { FailedRecord } from '../../models/survey/surveyRecord';
+import { getSpeciesName } from '../wildlife/getSpeciesName';
 
 /** The request's fields, grouped by the name under which the user knows them. */
 const FIELD_GROUPS = [
@@ -37,7 +38,8 @@ function describeRefusal({ lastError, survey }: FailedRecord, t: TFunction): str
     return t('sync.refused.entry', { label });
   }
   if (group?.name === 'wildlife' && wildlifeRecord) {
-    return t('sync.refused.entry', { label: wildlifeRecord.speciesName });
+    const label = getSpeciesName(t, wildlifeRecord.taxonId, wildlifeRecord.speciesName);
+    return t('sync.refused.entry', { label });
   }
   return t(`sync.refused.${group?.name ?? 'survey'}`);
 }

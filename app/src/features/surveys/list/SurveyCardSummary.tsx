@@ -32,7 +32,7 @@ export function SurveyCardSummary({ record }: { record: SurveyRecord }): ReactNo
   const total = overview.debrisFree ? (
     <Badge icon={Sparkles} label={t('surveys.debrisFree')} tone="accent" />
   ) : (
-    <AppText variant="callout" font="bold">
+    <AppText variant="callout" font="bold" className="max-w-full shrink-0">
       {t('common.itemCount', { count: countItems(overview) })}
     </AppText>
   );

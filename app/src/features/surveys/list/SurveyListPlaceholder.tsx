@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { IllustratedMessage } from '../../../components/IllustratedMessage';
 import { Notice } from '../../../components/Notice';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useServices } from '../../../hooks/useServices';
 import { useSurveyStorageState } from '../../../hooks/useSurveyStorageState';
 import { useSyncActivity } from '../../../hooks/useSyncActivity';
@@ -37,6 +38,7 @@ export function SurveyListPlaceholder({ isSearching }: { isSearching: boolean })
   const { startSurvey } = useWizardLauncher();
   const { isLoading } = useSurveyStorageState();
   const { isRestoring, lastRunError } = useSyncActivity();
+  const isCompact = useIsCompactLayout();
   const { sync } = useServices();
 
   if (isLoading || isRestoring) {
@@ -60,12 +62,15 @@ export function SurveyListPlaceholder({ isSearching }: { isSearching: boolean })
           action={{ label: t('common.tryAgain'), onPress: sync.refreshSurveys }}
         />
       )}
-      <IllustratedMessage
-        illustration="turtle"
-        title={t('surveys.empty.title')}
-        message={t('surveys.empty.message')}
-        action={{ label: t('surveys.empty.action'), icon: Plus, onPress: startSurvey }}
-      />
+      <View className="w-full max-w-[328px] grow self-center">
+        <IllustratedMessage
+          size={isCompact ? 'small' : 'regular'}
+          illustration="turtle"
+          title={t('surveys.empty.title')}
+          message={t('surveys.empty.message')}
+          action={{ label: t('surveys.empty.action'), icon: Plus, onPress: startSurvey }}
+        />
+      </View>
     </>
   );
 }
