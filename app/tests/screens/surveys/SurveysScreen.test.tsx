@@ -6,8 +6,8 @@ import { renderWithProviders } from '../../support/renderWithProviders';
 import {
   buildDraft,
   buildDraftRecord,
-  buildFailedRecord,
   buildSubmittedRecord,
+  buildSurveyFields,
   buildSurveyRequest,
 } from '../../support/surveyFactories';
 
@@ -63,11 +63,11 @@ it('runs a sync on pull-to-refresh', async () => {
 });
 
 it('announces the outcome of a retry', async () => {
-  const { adapters } = await renderWithProviders(<SurveysScreen />, {
-    records: [buildFailedRecord({ nextAttemptAt: Number.MAX_SAFE_INTEGER })],
-  });
+  const { adapters, server, services } = await renderWithProviders(<SurveysScreen />);
+  server.addFault({ kind: 'serverError', route: 'PUT /surveys', count: 1 });
+  await act(() => services.surveys.submitSurvey(buildDraft(), buildSurveyFields()));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
   await screen.findByText('All surveys sent');
 
   expect(adapters.system.announcedMessages.at(-1)).toBe('All surveys sent');
