@@ -28,14 +28,13 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
   const { session } = useServices();
   const getErrorMessage = useErrorMessage();
   const [digits, setDigits] = useState('');
-  const [fieldError, setFieldError] = useState<string>();
+  const [isIncomplete, setIsIncomplete] = useState(false);
   const [resendCount, setResendCount] = useState(0);
 
   const verification = useMutation({
     mutationFn: (code: string) => session.verifyEmailCode(email, code),
     onError: (error) => {
       haptics.playFeedback('error');
-      setFieldError(getErrorMessage(error));
       // After a connection or server error, the same digits can be sent again.
       if (hasHttpStatus(error, 400) || hasHttpStatus(error, 429)) setDigits('');
     },
@@ -44,21 +43,26 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactNode {
     mutationFn: () => session.sendEmailCode(email, languageTag),
     onSuccess: () => {
       setDigits('');
-      setFieldError(undefined);
+      setIsIncomplete(false);
+      verification.reset();
       setResendCount((count) => count + 1);
     },
   });
 
+  const incompleteMessage = isIncomplete ? t('auth.code.incomplete') : undefined;
+  const fieldError = verification.error ? getErrorMessage(verification.error) : incompleteMessage;
+
   function verifyCode(code: string): void {
     const isComplete = code.length === SIGN_IN_CODE_LENGTH;
-    setFieldError(isComplete ? undefined : t('auth.code.incomplete'));
+    setIsIncomplete(!isComplete);
     if (isComplete) verification.mutate(code);
   }
 
   function handleChange(nextDigits: string): void {
     if (verification.isPending) return;
     setDigits(nextDigits);
-    setFieldError(undefined);
+    setIsIncomplete(false);
+    verification.reset();
     if (nextDigits.length === SIGN_IN_CODE_LENGTH) verifyCode(nextDigits);
   }
 
