@@ -88,12 +88,18 @@ DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
 REDIS_URL = env.str("REDIS_URL")
 # Without socket timeouts, an unresponsive Redis blocks a request indefinitely.
 REDIS_TIMEOUTS = {"socket_timeout": 1, "socket_connect_timeout": 1}
+# A full pool raises, and redis-py's default size is 100.
+MAX_REDIS_CONNECTIONS = 1000
 
 CACHES: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
         "LOCATION": REDIS_URL,
-        "OPTIONS": REDIS_TIMEOUTS,
+        "OPTIONS": {
+            **REDIS_TIMEOUTS,
+            "pool_class": "core.redis_pool.SharedConnectionPool",
+            "max_connections": MAX_REDIS_CONNECTIONS,
+        },
     },
 }
 
@@ -107,7 +113,7 @@ CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
                     **REDIS_TIMEOUTS,
                     "address": REDIS_URL,
                     "socket_timeout": 10,
-                    "max_connections": 1000,
+                    "max_connections": MAX_REDIS_CONNECTIONS,
                 }
             ],
         },

@@ -107,3 +107,14 @@ def test_recompute_totals_repairs_stored_totals(user, user_client, other_user):
     call_command("recompute_totals")
 
     assert get_impact(user_client) == expected_impact
+
+
+def test_recompute_totals_covers_every_batch(user, user_client, other_user, monkeypatch):
+    monkeypatch.setattr("surveys.services.totals.OWNER_BATCH_SIZE", 1)
+    create_survey(user)
+    create_survey(other_user)
+    UserTotals.objects.all().delete()
+
+    call_command("recompute_totals")
+
+    assert get_impact(user_client)["globalTotals"] == {"surveys": 2, "items": 6, "kg": 3}

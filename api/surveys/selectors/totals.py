@@ -1,11 +1,8 @@
 from collections import Counter
 from uuid import UUID
 
-from django.db.models import BigIntegerField, Count, F, Q, QuerySet, Sum
-from django.db.models.functions import Cast
-
 from catalog.item_types import ITEM_TYPES
-from surveys.models import DebrisCount, GlobalTotals, Survey, UserTotals, WildlifeRecord
+from surveys.models import GlobalTotals, Survey, UserTotals
 from surveys.models.totals import MILLIGRAMS_PER_KG
 
 
@@ -17,22 +14,19 @@ def get_global_totals() -> GlobalTotals:
     return GlobalTotals.objects.first() or GlobalTotals()
 
 
-def count_totals(surveys: QuerySet[Survey]) -> UserTotals:
-    """Return unsaved totals of the submitted members of surveys, counted from their rows."""
-    submitted_surveys = surveys.filter(submitted_at__isnull=False)
-    debris_counts = DebrisCount.objects.filter(survey__in=submitted_surveys)
+def count_survey_totals(survey: Survey) -> UserTotals:
+    """Return what survey contributes to the totals, which is nothing until it is submitted."""
+    if survey.submitted_at is None:
+        return UserTotals()
     item_counts: Counter[str] = Counter()
-    for item_type_id, count in debris_counts.values_list("item_type_id").annotate(Sum("count")):
-        item_counts[ITEM_TYPES[item_type_id].material] += count
-    weight_mg = Cast(F("total_weight_kg") * MILLIGRAMS_PER_KG, BigIntegerField())
+    for debris_count in survey.debris_counts.all():
+        item_counts[ITEM_TYPES[debris_count.item_type_id].material] += debris_count.count
     return UserTotals(
+        survey_count=1,
         item_count=item_counts.total(),
+        weight_mg=round((survey.total_weight_kg or 0) * MILLIGRAMS_PER_KG),
+        area_m2=survey.area_m2,
+        debris_free_count=int(survey.debris_free),
+        wildlife_record_count=survey.wildlife_records.count(),
         item_counts_by_material=item_counts,
-        wildlife_record_count=WildlifeRecord.objects.filter(survey__in=submitted_surveys).count(),
-        **submitted_surveys.aggregate(
-            survey_count=Count("id"),
-            debris_free_count=Count("id", filter=Q(debris_free=True)),
-            area_m2=Sum("area_m2", default=0),
-            weight_mg=Sum(weight_mg, default=0),
-        ),
     )

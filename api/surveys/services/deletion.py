@@ -4,7 +4,7 @@ from django.db import transaction
 from django.db.models import QuerySet
 
 from surveys.models import Photo, Survey, Tombstone, UserTotals
-from surveys.selectors.totals import count_totals, get_user_totals
+from surveys.selectors.totals import count_survey_totals, get_user_totals
 from surveys.services.changes import record_change
 from surveys.services.photos import delete_files_after_commit
 from surveys.services.totals import add_to_global_totals, update_totals
@@ -19,7 +19,10 @@ def delete_survey(*, owner_id: UUID, survey_id: UUID) -> None:
         return
     Tombstone.objects.create(owner=owner, survey_id=survey_id, change_number=record_change(owner))
     surveys = Survey.objects.filter(owner=owner, id=survey_id)
-    removed_totals = count_totals(surveys)
+    survey = surveys.first()
+    if survey is None:
+        return
+    removed_totals = count_survey_totals(survey)
     _delete_surveys(surveys)
     update_totals(owner_id=owner_id, removed=removed_totals, added=UserTotals())
 

@@ -10,8 +10,9 @@ from surveys.images import create_thumbnail
 from surveys.models import Photo, Survey, UserTotals
 from surveys.photo_files import delete_photo_files, save_photo_files
 from surveys.selectors.surveys import check_not_deleted, get_photo
+from surveys.selectors.totals import count_survey_totals
 from surveys.services.changes import mark_submitted
-from surveys.services.totals import count_survey_totals, update_totals
+from surveys.services.totals import update_totals
 from users.selectors import lock_user
 
 

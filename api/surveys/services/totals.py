@@ -8,14 +8,11 @@ from django.db.models import F, Sum
 from core.transactions import run_after_commit
 from surveys import events, tasks
 from surveys.models import GlobalTotals, Survey, UserTotals
-from surveys.selectors.totals import count_totals, get_user_totals
+from surveys.selectors.totals import count_survey_totals, get_user_totals
 from users.models import User
 
-
-def count_survey_totals(survey: Survey | None) -> UserTotals:
-    if survey is None or survey.submitted_at is None:
-        return UserTotals()
-    return count_totals(Survey.objects.filter(id=survey.id))
+OWNER_BATCH_SIZE = 100
+SURVEY_CHUNK_SIZE = 500
 
 
 def update_totals(*, owner_id: UUID, removed: UserTotals, added: UserTotals) -> None:
@@ -45,18 +42,23 @@ def add_to_global_totals(totals: UserTotals, *, factor: int = 1) -> None:
 
 def recompute_totals() -> None:
     """Rebuild all stored totals from the surveys. Safe to run while the API is serving writes."""
-    for owner_id in list(User.objects.values_list("id", flat=True)):
-        _recompute_user_totals(owner_id)
+    owner_ids = list(User.objects.values_list("id", flat=True))
+    for start_index in range(0, len(owner_ids), OWNER_BATCH_SIZE):
+        _recompute_user_totals(owner_ids[start_index : start_index + OWNER_BATCH_SIZE])
     _recompute_global_totals()
 
 
 @transaction.atomic
-def _recompute_user_totals(owner_id: UUID) -> None:
-    owner = User.objects.select_for_update().filter(id=owner_id).first()
-    if owner is not None:
-        user_totals = count_totals(Survey.objects.filter(owner=owner))
-        user_totals.owner = owner
-        user_totals.save()
+def _recompute_user_totals(owner_ids: list[UUID]) -> None:
+    # A fixed lock order keeps two concurrent runs from deadlocking.
+    owners = User.objects.select_for_update().filter(id__in=owner_ids).order_by("id")
+    totals_by_owner_id = {owner.id: UserTotals(owner=owner) for owner in owners}
+    surveys = Survey.objects.filter(owner_id__in=owner_ids)
+    surveys_with_rows = surveys.prefetch_related("debris_counts", "wildlife_records")
+    for survey in surveys_with_rows.iterator(SURVEY_CHUNK_SIZE):
+        totals_by_owner_id[survey.owner_id].add(count_survey_totals(survey))
+    UserTotals.objects.filter(owner_id__in=owner_ids).delete()
+    UserTotals.objects.bulk_create(totals_by_owner_id.values())
 
 
 @transaction.atomic

@@ -5,11 +5,12 @@ from django.db import IntegrityError, transaction
 from psycopg.errors import UniqueViolation
 from rest_framework.exceptions import NotFound
 
-from surveys.models import DebrisCount, Survey, WildlifeRecord
+from surveys.models import DebrisCount, Survey, UserTotals, WildlifeRecord
 from surveys.selectors.surveys import check_not_deleted, prefetch_survey_rows
+from surveys.selectors.totals import count_survey_totals
 from surveys.services.changes import mark_submitted
 from surveys.services.photos import replace_photo_list
-from surveys.services.totals import count_survey_totals, update_totals
+from surveys.services.totals import update_totals
 from users.selectors import lock_user
 
 
@@ -28,18 +29,18 @@ def upsert_survey(
     check_not_deleted(owner_id=owner_id, survey_id=survey_id)
     survey = Survey(id=survey_id, owner=owner, **survey_fields)
     stored_survey = Survey.objects.filter(id=survey_id).first()
-    if stored_survey is not None:
-        if stored_survey.owner_id != owner_id:
-            raise NotFound
-        if stored_survey.revision > survey.revision:
-            prefetch_survey_rows([stored_survey])
-            return stored_survey
-
-    previous_totals = count_survey_totals(stored_survey)
     if stored_survey is None:
+        previous_totals = UserTotals()
         _insert_survey(survey)
+    elif stored_survey.owner_id != owner_id:
+        raise NotFound
+    elif stored_survey.revision > survey.revision:
+        prefetch_survey_rows([stored_survey])
+        return stored_survey
     else:
+        previous_totals = count_survey_totals(stored_survey)
         _overwrite_survey(stored_survey, survey)
+
     _insert_rows(survey, debris_counts, wildlife_records)
     replace_photo_list(survey, photo_ids)
     prefetch_survey_rows([survey])
