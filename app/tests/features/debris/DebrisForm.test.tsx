@@ -11,7 +11,8 @@ const pressText = (text: string) => fireEvent.press(screen.getByText(text));
 const pressLabel = (label: string) => fireEvent.press(screen.getByLabelText(label));
 const typeText = (label: string, text: string) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
-const turnOnDebrisFree = () => fireEvent(screen.getByRole('switch'), 'valueChange', true);
+const turnOnDebrisFree = () =>
+  fireEvent(screen.getByLabelText('No debris found'), 'valueChange', true);
 const listRowLabels = () =>
   screen
     .queryAllByLabelText(/^One more: /)
