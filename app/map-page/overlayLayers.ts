@@ -62,6 +62,23 @@ export const OVERLAY_LAYERS: LayerSpecification[] = [
     },
   },
   {
+    id: 'siteName',
+    type: 'symbol',
+    source: 'sites',
+    layout: {
+      'text-field': ['get', 'siteName'],
+      'text-font': ['Inter'],
+      'text-size': 12,
+      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+      'text-radial-offset': 0.9,
+    },
+    paint: {
+      'text-color': getColor('site'),
+      'text-halo-color': getColor('onSite'),
+      'text-halo-width': 1.5,
+    },
+  },
+  {
     id: 'siteDot',
     type: 'circle',
     source: 'sites',
@@ -82,23 +99,6 @@ export const OVERLAY_LAYERS: LayerSpecification[] = [
       'circle-color': getColor('device'),
       'circle-stroke-width': 3,
       'circle-stroke-color': getColor('deviceRing'),
-    },
-  },
-  {
-    id: 'siteName',
-    type: 'symbol',
-    source: 'sites',
-    layout: {
-      'text-field': ['get', 'siteName'],
-      'text-font': ['Inter'],
-      'text-size': 12,
-      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-      'text-radial-offset': 0.9,
-    },
-    paint: {
-      'text-color': getColor('site'),
-      'text-halo-color': getColor('onSite'),
-      'text-halo-width': 1.5,
     },
   },
 ];

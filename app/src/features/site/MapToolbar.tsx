@@ -1,4 +1,3 @@
-import { cx } from 'class-variance-authority';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -64,15 +63,13 @@ export function MapToolbar({ editor }: { editor: SiteEditor }): ReactNode {
   const zoomHint = location.isRequestedByUser ? 'located' : location.status;
   const hint = camera.isZoomedOut ? zoomHint : getEditingHint(site, hasSelectedPoint);
 
+  if (isCompact && hasSelectedPoint) {
+    return <PolygonButtons editor={editor} />;
+  }
   return (
     <>
-      <View
-        className={cx(
-          'gap-x-3 gap-y-2',
-          isCompact && hasSelectedPoint ? 'flex-col-reverse' : 'flex-row items-start',
-        )}
-      >
-        <View className="min-h-touch shrink grow flex-row items-center gap-2">
+      <View className="flex-row items-start gap-3">
+        <View className="min-h-touch flex-1 flex-row items-center gap-2">
           {!isCompact && <Icon icon={camera.isZoomedOut ? ZoomIn : Pointer} size={18} />}
           <AppText variant="subtitle" font="medium" color="muted" className="flex-1">
             {t(`site.hints.${hint}`)}

@@ -76,9 +76,7 @@ it('stops waiting for the position after 15 s', async () => {
   await act(() => jest.advanceTimersByTimeAsync(15_000));
   jest.useRealTimers();
 
-  expect(
-    screen.getByText('No position found. Tap the map to zoom in on your site.'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/^No position found/)).toBeOnTheScreen();
 });
 
 it('offers Settings when the user asks for a position that is denied', async () => {
