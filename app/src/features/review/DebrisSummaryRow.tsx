@@ -12,12 +12,14 @@ import {
 } from '../../models/survey/surveySummary';
 import { MaterialBar } from '../catalog/MaterialBar';
 import { useWeightText } from '../debris/useWeightText';
+import { useFormatDensity } from '../surveys/detail/useFormatDensity';
 import { useDraft } from '../wizard/useDraft';
 import { joinFacts, SummaryRow, SummaryText } from './SummaryRow';
 
 export function DebrisSummaryRow(): ReactNode {
   const { t } = useTranslation();
-  const { decimalSeparator, formatNumber } = useLocale();
+  const { decimalSeparator } = useLocale();
+  const formatDensity = useFormatDensity();
   const { site, debris } = useDraft((draft) => draft);
   const weight = useWeightText();
 
@@ -39,7 +41,7 @@ export function DebrisSummaryRow(): ReactNode {
   const density =
     count > 0 &&
     survey.areaM2 > 0 &&
-    t('review.density', { density: formatNumber(calculateItemsPer100M2(survey), 1) });
+    t('review.density', { density: formatDensity(calculateItemsPer100M2(survey)) });
 
   return (
     <>

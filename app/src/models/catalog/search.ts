@@ -1,5 +1,5 @@
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
-const WORD_SEPARATOR_PATTERN = /[\s;,()'’–-]+/;
+const WORD_SEPARATOR_PATTERN = /[\s;,()'–-]+/;
 
 export interface SearchEntry<Id> {
   id: Id;
@@ -8,9 +8,15 @@ export interface SearchEntry<Id> {
   allWords: string[];
 }
 
-/** Returns text in lower case, without accents. */
+/** Returns text in lower case, without accents, ligatures or typographic apostrophes. */
 export function normalizeSearchText(text: string): string {
-  return text.normalize('NFD').replace(COMBINING_MARK_PATTERN, '').toLowerCase().trim();
+  return text
+    .normalize('NFD')
+    .replace(COMBINING_MARK_PATTERN, '')
+    .toLowerCase()
+    .replaceAll('œ', 'oe')
+    .replaceAll('’', "'")
+    .trim();
 }
 
 function splitWords(text: string): string[] {
@@ -25,7 +31,7 @@ export function createSearchEntry<Id>(id: Id, label: string, synonyms = ''): Sea
 function getMatchRank({ labelWords, allWords }: SearchEntry<unknown>, terms: string[]): number {
   // Labels are singular, and a counted item is often typed as a plural.
   const isWord = (word: string, term: string): boolean =>
-    [word, `${word}s`, `${word}es`].includes(term);
+    [word, `${word}s`, `${word}es`, `${word}x`].includes(term);
   const isPrefix = (word: string, term: string): boolean =>
     word.startsWith(term) || isWord(word, term);
   const hasAllTerms = (words: string[], isMatch: typeof isWord): boolean =>
