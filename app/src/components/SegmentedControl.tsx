@@ -31,6 +31,7 @@ export function SegmentedControl<Value extends string>({
         return (
           <Touchable
             key={option.value}
+            isStretched
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}

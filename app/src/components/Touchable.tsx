@@ -4,11 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
 import { useTheme } from '../hooks/useTheme';
 
-export interface TouchableProps extends Omit<TouchableRippleProps, 'children' | 'style'> {
+interface TouchableProps extends Omit<TouchableRippleProps, 'children' | 'style'> {
   /** Position, fill, border and radius. The press feedback is clipped to this box. */
   className?: string;
   /** Minimum size, padding and the layout of children. */
   contentClassName?: string;
+  /**
+   * Grows the content to a height that the parent sets. Without such a height, Yoga grows the box
+   * to all the available space, where a browser would fit it to the content.
+   */
+  isStretched?: boolean;
   children: ReactNode;
 }
 
@@ -16,6 +21,7 @@ export interface TouchableProps extends Omit<TouchableRippleProps, 'children' | 
 export function Touchable({
   className,
   contentClassName,
+  isStretched = false,
   children,
   ...rippleProps
 }: TouchableProps): ReactNode {
@@ -26,13 +32,13 @@ export function Touchable({
         role="button"
         rippleColor={colors.ripple}
         underlayColor={colors.ripple}
-        style={styles.ripple}
+        style={isStretched && styles.stretched}
         {...rippleProps}
       >
-        <View className={cx('grow', contentClassName)}>{children}</View>
+        <View className={cx(isStretched && 'grow', contentClassName)}>{children}</View>
       </TouchableRipple>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ ripple: { flexGrow: 1 } });
+const styles = StyleSheet.create({ stretched: { flexGrow: 1 } });

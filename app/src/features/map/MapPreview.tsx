@@ -31,6 +31,7 @@ export function MapPreview({
         <MapView {...mapProps} label={label} bottomInset={bottomInset} />
       </View>
       <Touchable
+        isStretched
         aria-label={t('site.map.fullScreen')}
         onPress={() => setIsFullScreen(true)}
         className="absolute inset-0"

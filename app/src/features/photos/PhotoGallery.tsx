@@ -33,19 +33,20 @@ export function PhotoGallery({
   return (
     <View className="-m-1 flex-row flex-wrap">
       {photoIds.map((photoId, index) => (
-        <View key={photoId} className="aspect-square w-1/4 p-1">
+        <View key={photoId} className="w-1/4 p-1">
           <Touchable
             aria-label={t('photos.position', { current: index + 1, total: photoIds.length })}
             onPress={() => setOpenIndex(index)}
-            className="flex-1 rounded-field"
+            className="rounded-field"
+            contentClassName="aspect-square w-full"
           >
             <PhotoThumbnail surveyId={surveyId} photoId={photoId} />
           </Touchable>
         </View>
       ))}
       {Array.from({ length: pendingCount }, (_, index) => (
-        <View key={index} aria-hidden className="aspect-square w-1/4 p-1">
-          <View className="flex-1 items-center justify-center rounded-field bg-tint">
+        <View key={index} aria-hidden className="w-1/4 p-1">
+          <View className="aspect-square w-full items-center justify-center rounded-field bg-tint">
             <ActivityIndicator color={colors.primary} />
           </View>
         </View>
