@@ -39,6 +39,8 @@ export function SegmentedControl<Value extends string>({
             contentClassName="min-h-touch min-w-touch p-1"
           >
             <View
+              // Android can lose the radius of a flattened view that later gains a background.
+              collapsable={false}
               className={cx(
                 'grow justify-center rounded-card px-3 py-1',
                 isSelected && 'bg-primary',
