@@ -2,15 +2,18 @@ import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
+import designTokens from '../config/designTokens.json';
 import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
+import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { ModalWindow } from './ModalWindow';
 import { Notice } from './Notice';
 
-const MAX_HEIGHT_FRACTION = 0.85;
+const MAX_HEIGHT_FRACTION = 0.88;
+const REGULAR_MARGIN = 26;
 const COMPACT_MARGIN = 12;
 
 interface ConfirmDialogProps {
@@ -30,7 +33,7 @@ interface ConfirmDialogProps {
   children?: ReactNode;
 }
 
-/** Open while mounted. */
+/** Open while mounted. Uses Paper's Modal, because its Dialog labels the backdrop in English. */
 export function ConfirmDialog({
   icon,
   title,
@@ -46,6 +49,7 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const isCompact = useIsCompactLayout();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
 
@@ -60,12 +64,17 @@ export function ConfirmDialog({
 
   return (
     <ModalWindow label={title} onDismiss={handleDismiss}>
-      <Dialog
+      <Modal
         visible
         onDismiss={handleDismiss}
-        style={isCompact && { marginHorizontal: COMPACT_MARGIN }}
+        overlayAccessibilityLabel={t('common.close')}
+        contentContainerStyle={{
+          marginHorizontal: isCompact ? COMPACT_MARGIN : REGULAR_MARGIN,
+          borderRadius: designTokens.radii.sheet,
+          backgroundColor: colors.card,
+        }}
       >
-        <View style={{ maxHeight }}>
+        <View className="pt-6" style={{ maxHeight }}>
           <ScrollView alwaysBounceVertical={false} persistentScrollbar>
             <View className="gap-3 px-5 pb-2">
               {!isCompact && <IconTile icon={icon} tone={tone} size="large" />}
@@ -93,7 +102,7 @@ export function ConfirmDialog({
             />
           </View>
         </View>
-      </Dialog>
+      </Modal>
     </ModalWindow>
   );
 }

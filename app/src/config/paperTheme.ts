@@ -21,7 +21,6 @@ export function createPaperTheme(colorScheme: ColorScheme): MD3Theme {
       outline: colors.border,
       error: colors.danger,
       backdrop: colors.scrim,
-      elevation: { ...baseTheme.colors.elevation, level3: colors.card },
     },
   };
 }
