@@ -1,6 +1,9 @@
-import type { ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { ThemeScope } from '../providers/ThemeScope';
+
+/** The state of the enclosing ModalWindow; null outside one. */
+export const ModalStateContext = createContext<'opening' | 'shown' | null>(null);
 
 interface ModalWindowProps {
   label: string;
@@ -14,15 +17,19 @@ interface ModalWindowProps {
  * so a second one must be rendered among the first one's children, and must close before it does.
  */
 export function ModalWindow({ label, onDismiss, children }: ModalWindowProps): ReactNode {
+  const [isShown, setIsShown] = useState(false);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      onShow={() => setIsShown(true)}
       onRequestClose={() => onDismiss()}
     >
-      <ThemeScope>{children}</ThemeScope>
+      <ModalStateContext value={isShown ? 'shown' : 'opening'}>
+        <ThemeScope>{children}</ThemeScope>
+      </ModalStateContext>
     </Modal>
   );
 }

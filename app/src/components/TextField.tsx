@@ -1,15 +1,16 @@
 import { cx } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import designTokens from '../config/designTokens.json';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Field, getFieldBoxClassName, type FieldProps } from './Field';
 import { Icon } from './Icon';
+import { useAutoFocus } from './useAutoFocus';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'className' | 'style'> {
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInput | null>;
   icon?: LucideIcon;
   /** A unit symbol, shown after the text. */
   suffix?: string;
@@ -18,6 +19,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'classN
 }
 
 export function TextField({
+  ref,
   label,
   isLabelHidden,
   hint,
@@ -25,6 +27,7 @@ export function TextField({
   icon,
   suffix,
   trailing,
+  autoFocus = false,
   onFocus,
   onBlur,
   ...inputProps
@@ -32,6 +35,9 @@ export function TextField({
   const { colors } = useTheme();
   const [focusState, setFocusState] = useState<'idle' | 'focused'>('idle');
   const state = error === undefined ? focusState : 'invalid';
+  const inputRef = useRef<TextInput>(null);
+  const isFocusedOnMount = useAutoFocus(inputRef, autoFocus);
+  useImperativeHandle(ref, () => inputRef.current, []);
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
@@ -42,6 +48,8 @@ export function TextField({
           </View>
         )}
         <TextInput
+          ref={inputRef}
+          autoFocus={isFocusedOnMount}
           aria-label={label}
           accessibilityHint={error ?? hint ?? suffix}
           maxFontSizeMultiplier={designTokens.typeScale.body.maxScale}
