@@ -4,6 +4,7 @@ import { getChromiumLaunchOptions } from './dev/scripts/chromium';
 import {
   PREVIEW_BUILD_DIRECTORY,
   TEST_API_PORT,
+  TEST_DATABASE_NAME,
   TEST_PREVIEW_PORT,
 } from './dev/scripts/testServers';
 import { API_URL, PREVIEW_URL, USES_DEV_SERVERS } from './e2e/support/addresses';
@@ -15,7 +16,7 @@ const TEST_SERVERS = [
     timeout: 180_000,
     env: {
       API_PORT: String(TEST_API_PORT),
-      DATABASE_URL: getDatabaseUrl('clearfathom_e2e'),
+      DATABASE_URL: getDatabaseUrl(TEST_DATABASE_NAME),
       PREVIEW_ORIGIN: PREVIEW_URL,
     },
   },

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getPhotoPath } from '../../app/src/models/survey/photoPaths';
-import { isValidatedRecord, type SurveyRecord } from '../../app/src/models/survey/surveyRecord';
+import { isWaitingToSend, type SurveyRecord } from '../../app/src/models/survey/surveyRecord';
 import { getOwnerKeyPrefix } from '../../app/src/stores/ownerData';
 import type { SurveyRequest } from '../../app/src/types/api';
 import type { ServerAccount } from '../support/ServerAccount';
@@ -20,7 +20,7 @@ export async function submitSample(account: ServerAccount, survey: SurveyRequest
   return id;
 }
 
-/** Writes records and their photos into the preview's storage, and restarts the app. */
+/** Writes records and their unsent photos into the preview's storage, and restarts the app. */
 export async function restartWithRecords(
   page: Page,
   account: ServerAccount,
@@ -31,7 +31,7 @@ export async function restartWithRecords(
     key: `${getOwnerKeyPrefix(ownerId)}survey:${record.id}`,
     text: JSON.stringify({ schemaVersion: 1, value: record }),
   }));
-  const photos = records.filter(isValidatedRecord).flatMap(({ id, survey }) =>
+  const photos = records.filter(isWaitingToSend).flatMap(({ id, survey }) =>
     survey.photoIds.map((photoId, index) => ({
       key: getPhotoPath(ownerId, id, photoId),
       base64: readSamplePhoto(index).toString('base64'),
