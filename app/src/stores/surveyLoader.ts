@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isSubmittedRecord, type StoredRecord } from '../models/survey/surveyRecord';
+import { isSubmittedRecord, type RecordState } from '../models/survey/surveyRecord';
 import { TRANSITIONS } from '../models/sync/transitions';
 import type { KeyValueStore } from '../types/adapters/storage';
 import { createStoredValue } from './storedValue';
@@ -38,16 +38,14 @@ export function createSurveyLoader(options: SurveyLoaderOptions): SurveyLoader {
   });
   let newestIds: string[] = [];
 
-  function addRecords(records: (StoredRecord | null)[]): void {
+  function addRecords(records: RecordState[]): void {
     // A record is stored as Uploading when the process ended during its upload.
-    surveyStore.addLoadedStates(
-      records.filter((record) => record !== null).map(TRANSITIONS.interruptUpload),
-    );
+    surveyStore.addLoadedStates(records.map(TRANSITIONS.interruptUpload));
   }
 
   function selectUnloadedIds(ids: readonly string[]): string[] {
     const loadedIds = new Set(surveyStore.getRecordStates().map(({ id }) => id));
-    return [...new Set(ids)].filter((id) => !loadedIds.has(id));
+    return ids.filter((id) => !loadedIds.has(id));
   }
 
   async function readAllRecords(): Promise<void> {
@@ -62,12 +60,7 @@ export function createSurveyLoader(options: SurveyLoaderOptions): SurveyLoader {
       await yieldToEventLoop();
       addRecords(await storage.readDatabaseRecords(otherIds.slice(index, index + READ_BATCH_SIZE)));
     }
-    surveyStore.publishRecords({
-      isLoading: false,
-      isFullyLoaded: true,
-      hasReadError: false,
-      unreadableCount: selectUnloadedIds([...backupIds, ...otherIds]).length,
-    });
+    surveyStore.publishRecords({ isLoading: false, isFullyLoaded: true, hasReadError: false });
   }
 
   return {

@@ -1,9 +1,5 @@
 import { getOwnerDirectory, getPhotoDirectory } from '../models/survey/photoPaths';
-import {
-  storedRecordSchema,
-  type RecordState,
-  type StoredRecord,
-} from '../models/survey/surveyRecord';
+import { storedRecordSchema, type RecordState } from '../models/survey/surveyRecord';
 import { getOwnerKeyPrefix, type StorageAdapters } from './ownerData';
 import { createVersionedJson } from './versionedJson';
 
@@ -14,11 +10,15 @@ const { parseValue, serializeValue } = createVersionedJson(SCHEMA_VERSION, store
 export interface SurveyStorage {
   listDatabaseIds(): Promise<string[]>;
   listBackupIds(): Promise<string[]>;
-  /** An unreadable record gives null, and stays in storage. */
-  readDatabaseRecords(ids: readonly string[]): Promise<(StoredRecord | null)[]>;
+  /** Omits the ids that have no key. */
+  readDatabaseRecords(ids: readonly string[]): Promise<RecordState[]>;
   /** Falls back to the database when the backup file is unreadable. */
-  readBackupRecord(id: string): Promise<StoredRecord | null>;
+  readBackupRecord(id: string): Promise<RecordState>;
   writeState(state: RecordState): Promise<void>;
+}
+
+function parseRecord(id: string, text: string | null): RecordState {
+  return parseValue(text) ?? { status: 'unreadable', id };
 }
 
 /**
@@ -52,12 +52,14 @@ export function createSurveyStorage(
     async readDatabaseRecords(ids) {
       if (ids.length === 0) return [];
       const entries = await keyValueStore.getItems(ids.map((id) => keyPrefix + id));
-      return entries.map(([, text]) => parseValue(text));
+      return entries
+        .filter(([, text]) => text !== null)
+        .map(([key, text]) => parseRecord(key.slice(keyPrefix.length), text));
     },
 
     async readBackupRecord(id) {
       const record = await fileStore.readText(getBackupPath(id)).then(parseValue, () => null);
-      return record ?? parseValue(await keyValueStore.getItem(keyPrefix + id));
+      return record ?? parseRecord(id, await keyValueStore.getItem(keyPrefix + id));
     },
 
     async writeState(state) {
@@ -70,6 +72,9 @@ export function createSurveyStorage(
       } else if (state.status === 'submitted') {
         await keyValueStore.setItem(key, serializeValue(state));
         await fileStore.deleteFile(backupPath);
+      } else if (state.status === 'unreadable') {
+        if (state.pulledRecord)
+          await keyValueStore.setItem(key, serializeValue(state.pulledRecord));
       } else {
         const text = serializeValue(state);
         await fileStore.writeFile(backupPath, text);

@@ -55,8 +55,10 @@ export function createSurveyStore(storage: SurveyStorage): SurveyStore {
   const getRecordStates = (): RecordState[] => [...states.values()];
 
   function publishRecords(changes: Partial<SurveyStorageState> = {}): void {
-    const records = sortSurveyRecords(getRecordStates().filter(isSurveyRecord));
-    store.setState({ ...changes, records });
+    const recordStates = getRecordStates();
+    const records = sortSurveyRecords(recordStates.filter(isSurveyRecord));
+    const unreadableCount = recordStates.filter(({ status }) => status === 'unreadable').length;
+    store.setState({ ...changes, records, unreadableCount });
   }
 
   function runWithWriteLock(id: string, task: () => Promise<void>): Promise<void> {

@@ -67,6 +67,20 @@ it.each([
   expect(phone.adapters.keyValueStore.entries.get(key)).toBe(text);
 });
 
+it('removes an unreadable record whose survey was deleted on another phone', async () => {
+  const phone = await startTestServices();
+  const id = await submitAndSync(phone);
+  const key = `owner:${phone.ownerId}:survey:${id}`;
+  phone.adapters.keyValueStore.entries.set(key, '');
+  await phone.services.api.sendRequest((client) =>
+    client.DELETE('/surveys/{id}', { params: { path: { id } } }),
+  );
+
+  await phone.restartApp();
+
+  expect(phone.adapters.keyValueStore.entries.has(key)).toBe(false);
+});
+
 it('reads the database copy when the backup file is unreadable', async () => {
   const record = buildDraftRecord();
   const phone = await startTestServices({ records: [record] });

@@ -43,10 +43,14 @@ export async function createContractClient(apiUrl: string) {
       api.sendRequest((client) => client.DELETE('/surveys/{id}', { params: { path: { id } } }), {
         schema: noContentSchema,
       }),
-    getChanges: (cursor = 0) =>
-      api.sendRequest((client) => client.GET('/surveys', { params: { query: { cursor } } }), {
-        schema: surveyChangesSchema,
-      }),
+    async getChanges(cursor = 0) {
+      const page = await api.sendRequest(
+        (client) => client.GET('/surveys', { params: { query: { cursor } } }),
+        { schema: surveyChangesSchema },
+      );
+      for (const survey of page.surveys) surveySchema.parse(survey);
+      return page;
+    },
     getTotals: async () => (await api.sendRequest((client) => client.GET('/impact'))).userTotals,
     getProfile: () => api.sendRequest((client) => client.GET('/account')),
     refreshTokens: (refreshToken: string) =>

@@ -28,15 +28,20 @@ export const signInSchema: z.ZodType<SignIn> = tokenPairSchema.extend({ profile:
 
 export const photoUploadSchema: z.ZodType<PhotoUpload> = z.object({ remoteId: z.string() });
 
-export const surveySchema: z.ZodType<Survey> = surveyRequestSchema.extend({
+const serverFieldsSchema = z.object({
   id: z.guid(),
   ownerId: z.string(),
   missingPhotoIds: z.array(z.string()),
   submittedAt: z.string().nullable(),
 });
 
+export const surveySchema: z.ZodType<Survey> = surveyRequestSchema.extend(serverFieldsSchema.shape);
+
+// A newer app may have sent an enum value that this version lacks, which must not fail the page.
+const listedSurveySchema = z.custom<Survey>((value) => serverFieldsSchema.safeParse(value).success);
+
 export const surveyChangesSchema: z.ZodType<SurveyChanges> = z.object({
-  surveys: z.array(surveySchema),
+  surveys: z.array(listedSurveySchema),
   deletedIds: z.array(z.guid()),
   nextCursor: z.number(),
   hasMore: z.boolean(),

@@ -51,18 +51,26 @@ export type DraftRecord = z.infer<typeof draftRecordSchema>;
 export type PendingRecord = z.infer<typeof pendingRecordSchema>;
 export type FailedRecord = z.infer<typeof failedRecordSchema>;
 export type SubmittedRecord = z.infer<typeof submittedRecordSchema>;
-export type StoredRecord = z.infer<typeof storedRecordSchema>;
+type StoredRecord = z.infer<typeof storedRecordSchema>;
 
 export type ValidatedRecord = PendingRecord | FailedRecord | SubmittedRecord;
 export type SurveyRecord = DraftRecord | ValidatedRecord;
 export type SurveyStatus = SurveyRecord['status'];
 export type SurveyFields = Omit<SurveyRequest, 'revision'>;
 
+/** A record that this version of the app cannot parse. It stays in storage for a later version. */
+interface UnreadableRecord {
+  status: 'unreadable';
+  id: string;
+  /** The value to store, when it came from the server and not from storage. */
+  pulledRecord?: SubmittedRecord;
+}
+
 /** What the device holds for one survey id. */
-export type RecordState = StoredRecord | { status: 'absent'; id: string };
+export type RecordState = StoredRecord | UnreadableRecord | { status: 'absent'; id: string };
 
 export function isSurveyRecord(state: RecordState): state is SurveyRecord {
-  return state.status !== 'absent' && state.status !== 'deleted';
+  return state.status !== 'absent' && state.status !== 'deleted' && state.status !== 'unreadable';
 }
 
 export function isValidatedRecord(record: SurveyRecord): record is ValidatedRecord {

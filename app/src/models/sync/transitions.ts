@@ -78,15 +78,22 @@ export const TRANSITIONS = {
 
   // A pulled survey replaces neither unsent work nor a pending deletion.
   receiveSurvey: (survey: SurveyRequest, submittedAt: string): Transition =>
-    allowFrom(['absent', 'submitted'], ({ id }) => ({
+    allowFrom(['absent', 'submitted', 'unreadable'], ({ id }) => ({
       status: 'submitted',
       id,
       survey,
       submittedAt,
     })),
 
+  receiveUnreadableSurvey: (survey: SurveyRequest, submittedAt: string): Transition =>
+    allowFrom(['absent', 'submitted', 'unreadable'], ({ id }) => ({
+      status: 'unreadable',
+      id,
+      pulledRecord: { status: 'submitted', id, survey, submittedAt },
+    })),
+
   receiveTombstone: allowFrom(
-    ['draft', 'queued', 'uploading', 'failed', 'submitted', 'deleted'],
+    ['draft', 'queued', 'uploading', 'failed', 'submitted', 'deleted', 'unreadable'],
     ({ id }) => ({ status: 'absent', id }),
   ),
 };

@@ -20,7 +20,10 @@ function getPageTransitions(page: SurveyChanges): Record<string, Transition> {
   const transitionsById: Record<string, Transition> = {};
   for (const { id, submittedAt, ...fields } of page.surveys) {
     if (submittedAt === null) continue;
-    transitionsById[id] = TRANSITIONS.receiveSurvey(surveyRequestSchema.parse(fields), submittedAt);
+    const survey = surveyRequestSchema.safeParse(fields).data;
+    transitionsById[id] = survey
+      ? TRANSITIONS.receiveSurvey(survey, submittedAt)
+      : TRANSITIONS.receiveUnreadableSurvey(fields, submittedAt);
   }
   for (const id of page.deletedIds) transitionsById[id] = TRANSITIONS.receiveTombstone;
   return transitionsById;
