@@ -1,8 +1,7 @@
-import { cx } from 'class-variance-authority';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -10,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { ModalWindow } from './ModalWindow';
+import { SheetScrollView } from './SheetScrollView';
 import { useSheetMotion } from './useSheetMotion';
 
 const MIN_TOP_GAP = 16;
@@ -75,13 +75,7 @@ export function BottomSheet({
                   </View>
                 </View>
               </GestureDetector>
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName={cx('pb-4', !isFlush && 'gap-3 px-4')}
-              >
-                {children}
-              </ScrollView>
+              <SheetScrollView isFlush={isFlush}>{children}</SheetScrollView>
               {footer ? <View className="gap-2 px-4 pb-4 pt-1">{footer}</View> : null}
             </View>
           </Animated.View>

@@ -1,12 +1,13 @@
 import { cx } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useContext, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import designTokens from '../config/designTokens.json';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Field, getFieldBoxClassName, type FieldProps } from './Field';
 import { Icon } from './Icon';
+import { SetFocusedInputContext } from './SheetScrollView';
 import { useAutoFocus } from './useAutoFocus';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'className' | 'style'> {
@@ -35,6 +36,7 @@ export function TextField({
   const { colors } = useTheme();
   const [focusState, setFocusState] = useState<'idle' | 'focused'>('idle');
   const state = error === undefined ? focusState : 'invalid';
+  const setFocusedInput = useContext(SetFocusedInputContext);
   const inputRef = useRef<TextInput>(null);
   const isFocusedOnMount = useAutoFocus(inputRef, autoFocus);
   useImperativeHandle(ref, () => inputRef.current, []);
@@ -64,10 +66,12 @@ export function TextField({
           )}
           onFocus={(event) => {
             setFocusState('focused');
+            setFocusedInput?.(inputRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setFocusState('idle');
+            setFocusedInput?.(null);
             onBlur?.(event);
           }}
           {...inputProps}
