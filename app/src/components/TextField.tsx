@@ -10,9 +10,12 @@ import { Icon } from './Icon';
 import { SetFocusedInputContext } from './SheetScrollView';
 import { useAutoFocus } from './useAutoFocus';
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'className' | 'style'> {
+export interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'className' | 'style' | 'maxFontSizeMultiplier'> {
   ref?: Ref<TextInput | null>;
   icon?: LucideIcon;
+  /** tagline scales less with the phone's text size, so that a long value stays visible. */
+  variant?: 'body' | 'tagline';
   /** A unit symbol, shown after the text. */
   suffix?: string;
   /** A control inside the field's right edge. */
@@ -26,6 +29,7 @@ export function TextField({
   hint,
   error,
   icon,
+  variant = 'body',
   suffix,
   trailing,
   autoFocus = false,
@@ -54,12 +58,13 @@ export function TextField({
           autoFocus={isFocusedOnMount}
           aria-label={label}
           accessibilityHint={error ?? hint ?? suffix}
-          maxFontSizeMultiplier={designTokens.typeScale.body.maxScale}
+          maxFontSizeMultiplier={designTokens.typeScale[variant].maxScale}
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={cx(
-            'min-w-0 flex-1 pr-2 font-medium text-body text-foreground',
+            'min-w-0 flex-1 pr-2 font-medium text-foreground',
+            variant === 'body' ? 'text-body' : 'text-tagline',
             icon ? 'pl-10' : 'pl-3.5',
             // iOS draws a single line too low when lineHeight exceeds the font's own.
             inputProps.multiline ? 'min-h-24 py-3' : 'min-h-touch py-2 leading-[20px]',

@@ -16,9 +16,6 @@ import { parseEmailAddress } from '../../models/auth/signInInput';
 import { ErrorNotice } from '../errors/ErrorNotice';
 import { isConnectionError, useIsServerUnreachable } from './useIsServerUnreachable';
 
-// A typical address stays visible in full on a small phone.
-const MAX_ADDRESS_SCALE = 1.4;
-
 interface SignInFormProps {
   initialEmail: string;
   offlineMessage: string;
@@ -87,7 +84,7 @@ export function SignInForm({
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        maxFontSizeMultiplier={MAX_ADDRESS_SCALE}
+        variant="tagline"
         onChangeText={(text) => {
           setEmailText(text);
           setIsSubmitted(false);
