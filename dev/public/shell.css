@@ -27,6 +27,28 @@ html :is(input, textarea):placeholder-shown {
   color: var(--placeholderTextColor);
 }
 
+/* react-native-web draws a 40 by 20 switch with inline sizes. These are the sizes on iOS. */
+div:has(> [role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  & > div:nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  & > div:nth-child(2) {
+    inset: 2px auto auto 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    left: 22px;
+  }
+}
+
 .shell {
   --shell-card: light-dark(#ffffff, #0f1b2a);
   --shell-border: light-dark(#dce8f4, #2a3e52);
