@@ -1,7 +1,7 @@
 import { cx } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
@@ -17,7 +17,8 @@ export function TabButton({ icon, label, isSelected, onPress }: TabButtonProps):
   const color = isSelected ? 'primary' : 'muted';
   return (
     <Touchable
-      role="tab"
+      // iOS has no trait for the tab role, so VoiceOver would read the tab as plain text.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={isSelected}
       onPress={() => onPress()}
       className="flex-1 rounded-field"
