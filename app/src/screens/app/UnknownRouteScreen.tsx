@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { IllustratedMessage } from '../../components/IllustratedMessage';
 import { Screen } from '../../components/Screen';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { useSession } from '../../hooks/useSession';
+import { useStartPath } from '../../features/navigation/useStartPath';
 
 export function UnknownRouteScreen(): ReactNode {
   const { t } = useTranslation();
-  const startPath = useSession().profile ? '/' : '/sign-in';
+  const startPath = useStartPath();
   return (
     <Screen>
       <ScreenScrollView>
@@ -18,7 +18,7 @@ export function UnknownRouteScreen(): ReactNode {
           message={t('common.unknownRoute.message')}
           action={{
             label: t('common.unknownRoute.action'),
-            onPress: () => router.replace(startPath),
+            onPress: () => router.dismissTo(startPath),
           }}
         />
       </ScreenScrollView>

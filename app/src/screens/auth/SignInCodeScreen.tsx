@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeForm } from '../../features/auth/CodeForm';
 import { WelcomeLayout } from '../../features/auth/WelcomeLayout';
-import { navigateBack } from '../../features/navigation/BackButton';
+import { navigateBack } from '../../features/navigation/navigateBack';
 
 export function SignInCodeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ export function SignInCodeScreen(): ReactNode {
       title={t('auth.code.title')}
       message={t('auth.code.message', { email })}
     >
-      <CodeForm email={email} onChangeEmail={navigateBack} />
+      <CodeForm email={email} onChangeEmail={() => navigateBack('/sign-in')} />
     </WelcomeLayout>
   );
 }

@@ -5,7 +5,7 @@ import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton';
 import { useSurveyStorageState } from '../../../hooks/useSurveyStorageState';
 import { useSyncActivity } from '../../../hooks/useSyncActivity';
-import { navigateBack } from '../../navigation/BackButton';
+import { navigateBack } from '../../navigation/navigateBack';
 
 /** A skeleton while the survey may still be loaded or restored, and "not found" after that. */
 export function MissingSurvey(): ReactNode {
