@@ -77,6 +77,10 @@ export function isValidatedRecord(record: SurveyRecord): record is ValidatedReco
   return record.status !== 'draft';
 }
 
+export function isPendingRecord(record: SurveyRecord): record is PendingRecord {
+  return record.status === 'queued' || record.status === 'uploading';
+}
+
 export function isSubmittedRecord(record: SurveyRecord): record is SubmittedRecord {
   return record.status === 'submitted';
 }
