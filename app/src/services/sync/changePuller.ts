@@ -38,32 +38,36 @@ export function createChangePuller(context: SyncContext): ChangePuller {
     schema: z.object({ cursor: z.number(), isRestored: z.boolean() }),
   });
 
-  /** Resolves to whether the server has another page. */
-  async function pullPage(): Promise<boolean> {
-    const { cursor = 0, isRestored = false } = (await storedCursor.readValue()) ?? {};
+  async function pullPage(cursor: number): Promise<SurveyChanges> {
     const page = await api.sendRequest(
       (client) => client.GET('/surveys', { params: { query: { cursor } } }),
       { schema: surveyChangesSchema, timeoutMs: PAGE_TIMEOUT_MS },
     );
-    // The cursor advances only after the page is stored, so that a restart skips no change.
+
     await surveyStore.commitTransitions(getPageTransitions(page));
-    if (page.nextCursor !== cursor || !isRestored) {
-      await storedCursor.writeValue({
-        cursor: page.nextCursor,
-        isRestored: isRestored || !page.hasMore,
-      });
-    }
     if (page.surveys.length + page.deletedIds.length > 0) context.notifyServerChange();
     await receiveProfile(context, page.profile);
-    return page.hasMore;
+    return page;
   }
 
   return {
     isRestored: async () => (await storedCursor.readValue())?.isRestored ?? false,
 
     async pullChanges() {
+      const storedValue = await storedCursor.readValue();
+      const wasRestored = storedValue?.isRestored ?? false;
+      let cursor = storedValue?.cursor ?? 0;
       let hasMore = true;
-      while (hasMore) hasMore = await pullPage();
+
+      while (hasMore) {
+        const page = await pullPage(cursor);
+        if (wasRestored && page.nextCursor === cursor) return;
+
+        // The cursor advances only after its page is stored, so that a restart skips no change.
+        cursor = page.nextCursor;
+        hasMore = page.hasMore;
+        await storedCursor.writeValue({ cursor, isRestored: wasRestored || !hasMore });
+      }
     },
   };
 }

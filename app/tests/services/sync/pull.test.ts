@@ -94,3 +94,16 @@ it('pulls a page again when one of its surveys could not be stored', async () =>
 
   expect(getStatus(phone, id)).toBe('submitted');
 });
+
+it('requests each page once while the stored cursor cannot be read', async () => {
+  const records = Array.from({ length: 101 }, () => buildQueuedRecord());
+  const phone = await startTestServices({ records });
+  jest.spyOn(phone.adapters.keyValueStore, 'getItem').mockRejectedValue(new Error('Locked'));
+  // Ends a request loop, so that it fails the test instead of hanging it.
+  phone.server.addFault({ kind: 'serverError', skipCount: 5 });
+
+  await phone.services.sync.requestSync();
+
+  const cursors = phone.server.requests.map(({ url }) => url.searchParams.get('cursor'));
+  expect(cursors).toEqual(['0', '100']);
+});
