@@ -54,6 +54,9 @@ export function createChangePuller(context: SyncContext): ChangePuller {
     isRestored: async () => (await storedCursor.readValue())?.isRestored ?? false,
 
     async pullChanges() {
+      // A change to a record that has not been read would overwrite it or miss it.
+      if (!surveyStore.store.getState().isFullyLoaded) return;
+
       const storedValue = await storedCursor.readValue();
       const wasRestored = storedValue?.isRestored ?? false;
       let cursor = storedValue?.cursor ?? 0;

@@ -44,9 +44,13 @@ export function createSyncLoop(context: SyncContext, onRunEnd: () => void): Sync
 
   /** Resolves to the errors of the steps. A failed step never stops the following ones. */
   async function runSteps(skipBackoff: boolean): Promise<unknown[]> {
+    const errors: unknown[] = [];
+    const addError = (error: unknown): void => void errors.push(error);
+
     syncStore.setState({ isRestoring: canSendRequests() && !(await isRestored()) });
-    await surveyLoader.loadSurveys();
+    await surveyLoader.loadSurveys().catch(addError);
     if (canSendRequests()) queueDueSurveys(skipBackoff);
+
     const tombstones = surveyStore.getRecordStates().filter(({ status }) => status === 'deleted');
     const steps = [
       ...tombstones.map((tombstone) => () => sendDeletion(context, tombstone.id)),
@@ -54,10 +58,10 @@ export function createSyncLoop(context: SyncContext, onRunEnd: () => void): Sync
       () => sendProfileChanges(context),
       pullChanges,
     ];
-    const errors: unknown[] = [];
     for (const runStep of steps) {
-      if (canSendRequests()) await runStep().catch((error) => errors.push(error));
+      if (canSendRequests()) await runStep().catch(addError);
     }
+
     await surveyLoader.saveNewestIds();
     return errors;
   }

@@ -144,6 +144,17 @@ it('sends the other surveys when one fails', async () => {
   expect(ids.map((id) => getStatus(phone, id))).toEqual(['failed', 'submitted']);
 });
 
+it('sends a Queued survey from its backup file while the database cannot be read', async () => {
+  const phone = await startTestServices({ isOnline: false });
+  const id = await submitAndSync(phone);
+  jest.spyOn(phone.adapters.keyValueStore, 'getAllKeys').mockRejectedValue(new Error('Corrupt'));
+  await phone.restartApp();
+
+  await setOnline(phone, true);
+
+  expect(phone.server.listSurveys()).toMatchObject([{ id }]);
+});
+
 it('reopens the typed text on Edit of a Failed survey', async () => {
   const phone = await startTestServices();
   const draft = buildDraft();
