@@ -12,7 +12,7 @@ export interface SurveyStorageState {
   isFullyLoaded: boolean;
   unreadableCount: number;
   hasReadError: boolean;
-  /** True from a rejected write until the next successful one. */
+  /** True from a rejected write until a successful one that leaves no change unsaved. */
   hasWriteError: boolean;
 }
 
@@ -74,7 +74,9 @@ export function createSurveyStore(storage: SurveyStorage): SurveyStore {
       store.setState({ hasWriteError: true });
       throw new StorageError(`Cannot store survey ${state.id} as ${state.status}`, error);
     }
-    if (store.getState().hasWriteError) store.setState({ hasWriteError: false });
+    if (store.getState().hasWriteError && unsavedIds.size === 0) {
+      store.setState({ hasWriteError: false });
+    }
   }
 
   // Writes the state as it is when the lock is free, so a burst of changes costs few writes.

@@ -1,5 +1,10 @@
 import { StorageError } from '../../src/stores/storageError';
-import { buildDraft, buildSubmittedRecord, buildSurveyFields } from '../support/surveyFactories';
+import {
+  buildDraft,
+  buildDraftRecord,
+  buildSubmittedRecord,
+  buildSurveyFields,
+} from '../support/surveyFactories';
 import {
   getRecord,
   getStatus,
@@ -64,6 +69,19 @@ describe.each(['fileStore', 'keyValueStore'] as const)('when the %s is full', (s
     await phone.services.surveys.flushDraft(draft.id);
 
     expect(getSurveysState(phone).hasWriteError).toBe(false);
+  });
+
+  it('keeps reporting a rejected draft write after another draft is deleted', async () => {
+    const otherRecord = buildDraftRecord();
+    const phone = await startTestServices({ records: [otherRecord] });
+    const draft = buildDraft();
+    phone.adapters[storageName].isFull = true;
+    phone.services.surveys.saveDraft(draft);
+    await phone.services.surveys.flushDraft(draft.id);
+
+    await phone.services.surveys.deleteSurvey(otherRecord.id);
+
+    expect(getSurveysState(phone).hasWriteError).toBe(true);
   });
 
   it('rejects Submit, and never shows the survey as Queued', async () => {
