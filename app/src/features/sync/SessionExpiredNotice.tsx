@@ -16,7 +16,7 @@ export function SessionExpiredNotice(): ReactNode {
       tone="warning"
       icon={LockKeyhole}
       message={t('sync.sessionExpired')}
-      action={{ label: t('sync.signIn'), onPress: () => router.push('/sign-in') }}
+      action={{ label: t('sync.signIn'), onPress: () => router.navigate('/sign-in') }}
     />
   );
 }

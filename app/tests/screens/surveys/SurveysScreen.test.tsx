@@ -80,7 +80,7 @@ it('offers sign-in once the session has expired', async () => {
 
   await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
 
-  expect(router.push).toHaveBeenLastCalledWith('/sign-in');
+  expect(router.navigate).toHaveBeenLastCalledWith('/sign-in');
 });
 
 it('warns that an empty list may be incomplete after a failed pull', async () => {
