@@ -10,7 +10,6 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { ModalWindow } from './ModalWindow';
-import { Notice } from './Notice';
 
 const MAX_HEIGHT_FRACTION = 0.88;
 const REGULAR_MARGIN = 26;
@@ -21,12 +20,9 @@ interface ConfirmDialogProps {
   title: string;
   message: string;
   confirmLabel: string;
-  cancelLabel?: string;
   tone?: 'primary' | 'danger';
   isConfirming?: boolean;
   isConfirmDisabled?: boolean;
-  /** Why the confirmed action failed. */
-  error?: string;
   onConfirm: () => void;
   onCancel: () => void;
   /** Notices, shown above the message. */
@@ -39,11 +35,9 @@ export function ConfirmDialog({
   title,
   message,
   confirmLabel,
-  cancelLabel,
   tone = 'primary',
   isConfirming = false,
   isConfirmDisabled = false,
-  error,
   onConfirm,
   onCancel,
   children,
@@ -81,7 +75,6 @@ export function ConfirmDialog({
               <AppText role="heading" variant="title">
                 {title}
               </AppText>
-              {error !== undefined && <Notice tone="danger" message={error} />}
               {children}
               <AppText color="muted">{message}</AppText>
             </View>
@@ -95,7 +88,7 @@ export function ConfirmDialog({
               onPress={onConfirm}
             />
             <Button
-              label={cancelLabel ?? t('common.cancel')}
+              label={t('common.cancel')}
               variant="outline"
               isDisabled={isConfirming}
               onPress={onCancel}

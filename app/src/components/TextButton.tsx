@@ -10,7 +10,6 @@ interface TextButtonProps {
   /** For a label that needs context, such as "Edit". */
   accessibilityLabel?: string;
   tone?: Tone;
-  isDisabled?: boolean;
   className?: string;
 }
 
@@ -19,13 +18,11 @@ export function TextButton({
   onPress,
   accessibilityLabel,
   tone = 'primary',
-  isDisabled,
   className,
 }: TextButtonProps): ReactNode {
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      disabled={isDisabled}
       onPress={() => onPress()}
       className={cx('max-w-full rounded-tile', className)}
       contentClassName="min-h-touch min-w-touch items-center justify-center px-2"

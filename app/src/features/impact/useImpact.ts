@@ -6,7 +6,7 @@ import { useImpactSource } from './useImpactSource';
 
 export type ImpactStatus = 'updating' | 'current' | 'offline' | 'expired' | 'failed';
 
-export interface ImpactState {
+interface ImpactState {
   /** The server's latest answer or, until there is one, the stored totals. */
   summary: ImpactSummary | null;
   status: ImpactStatus;

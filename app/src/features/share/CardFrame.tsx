@@ -14,7 +14,7 @@ const { brandColors } = designTokens;
 const STATISTIC_GAP = 44;
 const MAX_STATISTIC_FONT_SIZE = 32;
 
-export interface CardStatistic {
+interface CardStatistic {
   value: string;
   label: string;
 }

@@ -1,6 +1,6 @@
 export const MAX_DISPLAY_NAME_LENGTH = 120;
 
-export type DisplayNameErrorCode = 'required' | 'tooLong';
+type DisplayNameErrorCode = 'required' | 'tooLong';
 
 /** Trims text, and collapses each run of whitespace or control characters to one space. */
 export function normalizeDisplayName(text: string): string {

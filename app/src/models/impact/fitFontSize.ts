@@ -12,7 +12,7 @@ const FALLBACK_GLYPH_WIDTH = 1.1;
 // The fraction of each line that is filled when text wraps at spaces.
 const WRAPPED_LINE_FILL = 0.75;
 
-export interface TextBox {
+interface TextBox {
   width: number;
   /** The box's height, in lines of maxFontSize. With 1 the text must not wrap. */
   lineCount: number;

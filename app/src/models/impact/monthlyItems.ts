@@ -4,7 +4,7 @@ import { addMonths, getMonthStart } from '../surveyList/months';
 
 const MONTHS_PER_PAGE = 6;
 
-export interface MonthlyItemsPage {
+interface MonthlyItemsPage {
   firstMonthStart: string;
   lastMonthStart: string;
   /** Oldest first, including the months without a survey. */

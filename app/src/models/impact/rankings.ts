@@ -1,7 +1,7 @@
 import { materialValues } from '../../generated/apiSchema';
 import type { DebrisCount, ItemTypeId, Material } from '../../types/api';
 
-export interface MaterialShare {
+interface MaterialShare {
   material: Material;
   count: number;
   /** Of all items, rounded to a whole number. */

@@ -3,7 +3,7 @@ import { calculateItemsPer100M2 } from '../survey/surveySummary';
 
 const MAX_VISIT_COUNT = 6;
 
-export interface SiteHistory {
+interface SiteHistory {
   surveyCount: number;
   /** Oldest first: the newest six that include the viewed survey. */
   visits: { id: string; date: string; itemsPer100M2: number }[];
