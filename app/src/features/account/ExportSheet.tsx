@@ -11,15 +11,14 @@ import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useSurveyRecords } from '../../hooks/useSurveyRecords';
-import { isWaitingToSend } from '../../models/survey/surveyRecord';
+import { useWaitingSurveyCount } from '../../hooks/useWaitingSurveyCount';
 import { ErrorNotice } from '../errors/ErrorNotice';
 import { useSurveyExport } from './useSurveyExport';
 
 export function ExportSheet({ onDismiss }: { onDismiss: () => void }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const waitingCount = useSurveyRecords().filter(isWaitingToSend).length;
+  const waitingCount = useWaitingSurveyCount();
   const surveyExport = useSurveyExport();
 
   return (

@@ -7,7 +7,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { useServices } from '../../hooks/useServices';
 import { useSurveyRecords } from '../../hooks/useSurveyRecords';
-import { isWaitingToSend } from '../../models/survey/surveyRecord';
+import { useWaitingSurveyCount } from '../../hooks/useWaitingSurveyCount';
 import { ErrorNotice } from '../errors/ErrorNotice';
 
 interface SignOutDialogProps {
@@ -20,7 +20,7 @@ export function SignOutDialog({ email, onCancel }: SignOutDialogProps): ReactNod
   const { session } = useServices();
   const records = useSurveyRecords();
   const signOut = useMutation({ mutationFn: session.signOut });
-  const waitingCount = records.filter(isWaitingToSend).length;
+  const waitingCount = useWaitingSurveyCount();
   const draftCount = records.filter((record) => record.status === 'draft').length;
 
   return (

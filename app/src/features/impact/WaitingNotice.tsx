@@ -2,12 +2,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
-import { useSurveyRecords } from '../../hooks/useSurveyRecords';
-import { isWaitingToSend } from '../../models/survey/surveyRecord';
+import { useWaitingSurveyCount } from '../../hooks/useWaitingSurveyCount';
 
 export function WaitingNotice(): ReactNode {
   const { t } = useTranslation();
-  const count = useSurveyRecords().filter(isWaitingToSend).length;
+  const count = useWaitingSurveyCount();
   if (count === 0) {
     return null;
   }
