@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
-import { useAdapters } from '../hooks/useAdapters';
+import type { ReactNode } from 'react';
 import type { PickerOption } from '../types/adapters/views';
 import type { FieldProps } from './Field';
 import { PickerField } from './PickerField';
+import { useOptionPicker } from './useOptionPicker';
 
 interface SelectFieldProps<Value extends string> extends FieldProps {
   options: readonly PickerOption<Value>[];
@@ -17,27 +17,16 @@ export function SelectField<Value extends string>({
   onChange,
   ...fieldProps
 }: SelectFieldProps<Value>): ReactNode {
-  const { OptionPicker } = useAdapters();
-  const [isOpen, setIsOpen] = useState(false);
+  const { selectedLabel, openPicker, pickerElement } = useOptionPicker({
+    title: fieldProps.label,
+    options,
+    value,
+    onSelect: onChange,
+  });
   return (
     <>
-      <PickerField
-        {...fieldProps}
-        valueText={options.find((option) => option.value === value)?.label}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionPicker
-          title={fieldProps.label}
-          options={options}
-          value={value}
-          onSelect={(selectedValue) => {
-            setIsOpen(false);
-            onChange(selectedValue);
-          }}
-          onDismiss={() => setIsOpen(false)}
-        />
-      )}
+      <PickerField {...fieldProps} valueText={selectedLabel} onPress={openPicker} />
+      {pickerElement}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ListRow } from '../../components/ListRow';
-import { useAdapters } from '../../hooks/useAdapters';
+import { useOptionPicker } from '../../components/useOptionPicker';
 import type { OptionPickerProps } from '../../types/adapters/views';
 
 interface SettingRowProps<Value extends string> extends Omit<
@@ -14,33 +14,13 @@ interface SettingRowProps<Value extends string> extends Omit<
 /** A list row that shows the selected option and opens the platform's picker. */
 export function SettingRow<Value extends string>({
   icon,
-  title,
-  options,
-  value,
-  onSelect,
+  ...pickerProps
 }: SettingRowProps<Value>): ReactNode {
-  const { OptionPicker } = useAdapters();
-  const [isOpen, setIsOpen] = useState(false);
+  const { selectedLabel, openPicker, pickerElement } = useOptionPicker(pickerProps);
   return (
     <>
-      <ListRow
-        icon={icon}
-        title={title}
-        value={options.find((option) => option.value === value)?.label}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionPicker
-          title={title}
-          options={options}
-          value={value}
-          onSelect={(selectedValue) => {
-            setIsOpen(false);
-            onSelect(selectedValue);
-          }}
-          onDismiss={() => setIsOpen(false)}
-        />
-      )}
+      <ListRow icon={icon} title={pickerProps.title} value={selectedLabel} onPress={openPicker} />
+      {pickerElement}
     </>
   );
 }
