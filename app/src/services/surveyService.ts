@@ -44,14 +44,7 @@ export function createSurveyService(scopeStore: ScopeStore): SurveyService {
 
     async submitSurvey(draft, fields) {
       const { surveyStore, syncLoop } = requireScope(scopeStore);
-      try {
-        await surveyStore.commitTransitions({ [draft.id]: TRANSITIONS.submitDraft(draft, fields) });
-      } catch (error) {
-        // The backup file may already say Queued; saving the draft again reverts it.
-        surveyStore.applyTransition(draft.id, TRANSITIONS.saveDraft(draft));
-        await surveyStore.flushWrites();
-        throw error;
-      }
+      await surveyStore.commitTransitions({ [draft.id]: TRANSITIONS.submitDraft(draft, fields) });
       void syncLoop.requestSync();
     },
 

@@ -79,22 +79,30 @@ export function createSurveyStore(storage: SurveyStorage): SurveyStore {
     }
   }
 
-  // Writes the state as it is when the lock is free, so a burst of changes costs few writes.
-  function saveLatestState(id: string): Promise<void> {
-    return runWithWriteLock(id, async () => {
-      if (!unsavedIds.delete(id)) return;
-      await writeState(getRecordState(id)).catch(() => unsavedIds.add(id));
-    });
+  async function writeUnsavedState(id: string): Promise<void> {
+    if (!unsavedIds.delete(id)) return;
+    await writeState(getRecordState(id)).catch(() => unsavedIds.add(id));
   }
 
-  function commitTransition(id: string, transition: Transition): Promise<void> {
-    return runWithWriteLock(id, async () => {
-      const state = getRecordState(id);
-      const nextState = transition(state);
-      if (nextState === state) return;
+  // Writes the state as it is when the lock is free, so a burst of changes costs few writes.
+  function saveLatestState(id: string): Promise<void> {
+    return runWithWriteLock(id, () => writeUnsavedState(id));
+  }
+
+  async function commitTransition(id: string, transition: Transition): Promise<void> {
+    const state = getRecordState(id);
+    const nextState = transition(state);
+    if (nextState === state) return;
+
+    try {
       await writeState(nextState);
-      states.set(id, nextState);
-    });
+    } catch (error) {
+      // The backup file may already hold nextState; writing the record again reverts it.
+      if (isSurveyRecord(state)) unsavedIds.add(id);
+      await writeUnsavedState(id);
+      throw error;
+    }
+    states.set(id, nextState);
   }
 
   return {
@@ -123,7 +131,7 @@ export function createSurveyStore(storage: SurveyStorage): SurveyStore {
 
     async commitTransitions(transitionsById) {
       const commits = Object.entries(transitionsById).map(([id, transition]) =>
-        commitTransition(id, transition),
+        runWithWriteLock(id, () => commitTransition(id, transition)),
       );
       if (commits.length === 0) return;
       await Promise.allSettled(commits);

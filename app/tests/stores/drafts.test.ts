@@ -84,6 +84,17 @@ describe.each(['fileStore', 'keyValueStore'] as const)('when the %s is full', (s
     expect(getSurveysState(phone).hasWriteError).toBe(true);
   });
 
+  it('keeps an unsent survey through a restart after its deletion was rejected', async () => {
+    const phone = await startTestServices({ isOnline: false });
+    const id = await submitAndSync(phone);
+    phone.adapters[storageName].isFull = true;
+
+    await expect(phone.services.surveys.deleteSurvey(id)).rejects.toThrow(StorageError);
+    await phone.restartApp();
+
+    expect(getStatus(phone, id)).toBe('queued');
+  });
+
   it('rejects Submit, and never shows the survey as Queued', async () => {
     const phone = await startTestServices({ isOnline: false });
     const draft = buildDraft();
