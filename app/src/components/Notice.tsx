@@ -21,7 +21,7 @@ interface NoticeProps {
   /** Null leaves the icon out, for a notice beside a badge that already shows it. */
   icon?: LucideIcon | null;
   action?: { label: string; onPress: () => void };
-  /** False for a notice that is not news, such as one in a list row. */
+  /** False for a notice that reports no change, such as one in a list row. */
   isAnnounced?: boolean;
 }
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** The height of the footer that rides above the keyboard; 0 without a footer. */
+/** The height of the footer that stays above the keyboard; 0 without a footer. */
 export const FooterHeightContext = createContext(0);
 
 interface ScreenProps {

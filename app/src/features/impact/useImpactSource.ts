@@ -38,7 +38,7 @@ export function useImpactSource(): ImpactSource {
           schema: impactSchema,
         });
         const summary = { ...impact, fetchedAt: new Date().toISOString() };
-        // A full phone must not hide totals that have arrived.
+        // A storage error must not discard the fetched totals.
         await storedSummary.writeValue(summary).catch(() => undefined);
         return summary;
       },

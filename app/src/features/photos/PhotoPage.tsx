@@ -14,7 +14,7 @@ interface PhotoPageProps {
   label: string;
 }
 
-/** One photo in the viewer. Its thumbnail stands in until the full size is on the phone. */
+/** One photo in the viewer. Shows its thumbnail until the full-size file is stored. */
 export function PhotoPage({ surveyId, photoId, label }: PhotoPageProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

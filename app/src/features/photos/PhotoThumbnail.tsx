@@ -12,7 +12,7 @@ interface PhotoThumbnailProps {
   photoId: string;
 }
 
-/** Fills its parent. A gradient tile stands in while the photo loads or is unavailable. */
+/** Fills its parent. Shows a gradient placeholder while the photo loads or is unavailable. */
 export function PhotoThumbnail({ surveyId, photoId }: PhotoThumbnailProps): ReactNode {
   const { data: uri, isError } = usePhotoUri(surveyId, photoId, 'thumbnail');
   const PlaceholderIcon = isError ? ImageOff : ImageIcon;

@@ -23,14 +23,18 @@ export function ImpactShareCard({ impact }: { impact: Impact }): ReactNode {
       ? { value: areaText, label: t('surveys.statistics.surveyed') }
       : { value: formatNumber(0), label: t('surveys.statistics.items', { count: 0 }) },
   ];
-  const [lead, figure, caption] =
+  const { lead, figure, caption } =
     items > 0
-      ? [
-          t('share.hasRemoved', { name }),
-          formatNumber(items),
-          t('share.itemsFromOcean', { count: items }),
-        ]
-      : [t('share.hasSurveyed', { name }), areaText, t('share.foundNoDebris')];
+      ? {
+          lead: t('share.hasRemoved', { name }),
+          figure: formatNumber(items),
+          caption: t('share.itemsFromOcean', { count: items }),
+        }
+      : {
+          lead: t('share.hasSurveyed', { name }),
+          figure: areaText,
+          caption: t('share.foundNoDebris'),
+        };
 
   return (
     <CardFrame statistics={statistics}>

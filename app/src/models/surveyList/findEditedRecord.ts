@@ -9,6 +9,8 @@ export function findEditedRecord(
     if (record.status === 'submitted') return false;
     const previousRecord = previousRecords.find(({ id }) => id === record.id);
     if (!previousRecord) return true;
-    return record !== previousRecord && [record.status, previousRecord.status].includes('draft');
+    return (
+      record !== previousRecord && (record.status === 'draft' || previousRecord.status === 'draft')
+    );
   });
 }

@@ -8,7 +8,7 @@ type SearchSurveys = (records: readonly SurveyRecord[], query: string) => readon
 export function createSurveySearch(
   getLocalizedTerms: (overview: SurveyOverview) => string[],
 ): SearchSurveys {
-  // Filled by the first query, so that neither app start nor later keystrokes pay for it.
+  // Filled by the first query, so that neither app start nor later keystrokes build the texts.
   const searchTexts = new WeakMap<SurveyRecord, string>();
 
   function buildSearchText(record: SurveyRecord): string {

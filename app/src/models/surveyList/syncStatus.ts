@@ -16,7 +16,7 @@ export type SyncStatus =
   | { kind: 'offlineWaiting' | 'failed' | 'waiting'; count: number }
   | { kind: 'expired' | 'offline' | 'restoring' | 'checking' | 'unreachable' | 'sent' | 'ready' };
 
-/** Picks the one fact about sync that matters most to the user. */
+/** Returns the status of highest priority that conditions satisfy. */
 export function getSyncStatus(conditions: SyncConditions): SyncStatus {
   const { records, sendProgress } = conditions;
   const waitingRecords = records.filter(isWaitingToSend);

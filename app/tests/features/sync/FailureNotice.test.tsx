@@ -17,7 +17,7 @@ it.each<[Partial<SyncError>, string]>([
   [{ field: 'revision' }, 'The server did not accept this survey.'],
   [{ photoId: 'first' }, 'The server did not accept photo 1.'],
   [{ kind: 'photoMissing', photoId: 'second' }, 'Photo 2 is no longer on this phone.'],
-])('words the refusal %j', async (error, expectedReason) => {
+])('shows the reason for the sync error %j', async (error, expectedReason) => {
   const record = buildFailedRecord({
     survey: buildSurveyRequest({
       photoIds: ['first', 'second'],
@@ -31,7 +31,7 @@ it.each<[Partial<SyncError>, string]>([
   expect(screen.getByText(`${expectedReason} Edit the survey to fix this.`)).toBeVisible();
 });
 
-it('gives the time of the next attempt', async () => {
+it('shows the time of the next attempt', async () => {
   const record = buildFailedRecord({ nextAttemptAt: Date.now() + 620_000 });
 
   await renderWithProviders(<FailureNotice record={record} />);
@@ -39,7 +39,7 @@ it('gives the time of the next attempt', async () => {
   expect(screen.getByText(/^The server had a problem\..* Trying again in 10 min\.$/)).toBeVisible();
 });
 
-it('promises no time while offline', async () => {
+it('shows no retry time while offline', async () => {
   const record = buildFailedRecord({ nextAttemptAt: Date.now() + 620_000 });
 
   await renderWithProviders(<FailureNotice record={record} />, { isOnline: false });
