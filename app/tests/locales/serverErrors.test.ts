@@ -25,8 +25,8 @@ const REQUEST_ERRORS = [
   ['service_unavailable', 503, 'The server had a problem.'],
 ] as const;
 const PHOTO_ERROR_CODES = ['invalid_photo', 'payload_too_large'];
-// These lead to a token refresh and to the survey's removal, not to a message.
-const UNDISPLAYED_CODES = ['invalid_token', 'survey_deleted'];
+// These lead to a token refresh or to the removal of data, not to a message.
+const UNDISPLAYED_CODES = ['invalid_token', 'survey_deleted', 'account_deleted'];
 
 function readDeclaredCodes() {
   return readdirSync(API_DIRECTORY)
