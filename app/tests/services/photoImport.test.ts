@@ -143,6 +143,15 @@ describe('resumeInterruptedPick', () => {
     expect(getPhotoIds()).toHaveLength(1);
   });
 
+  it('reports pickerFailed when the pending result cannot be read', async () => {
+    const { phone, adapters, getProblems } = await endProcessWithCameraOpen();
+    jest.spyOn(adapters.imagePicker, 'getPendingImageUris').mockRejectedValue(new Error('No file'));
+
+    await phone.services.photoImport.resumeInterruptedPick();
+
+    expect(getProblems()).toEqual(['pickerFailed']);
+  });
+
   it('returns null after a pick that completed', async () => {
     const { phone, pickImages } = await startWithDraft();
     await pickImages(['haul.jpg']);

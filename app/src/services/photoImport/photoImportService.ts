@@ -24,7 +24,7 @@ export interface PhotoImportService {
   removePhoto(draftId: string, photoId: string): Promise<void>;
   /**
    * If Android ended the process while a picker was open, adds that picker's images to their draft
-   * and returns the draft's id.
+   * and returns the draft's id. Never rejects.
    */
   resumeInterruptedPick(): Promise<string | null>;
 }
@@ -131,8 +131,13 @@ export function createPhotoImportService(
     async resumeInterruptedPick() {
       const draftId = await pickerDraftId.readValue();
       if (draftId === null || surveys.getRecord(draftId)?.status !== 'draft') return null;
-      await pickerDraftId.removeValue();
-      await importImages(draftId, await imagePicker.getPendingImageUris());
+
+      try {
+        await pickerDraftId.removeValue();
+        await importImages(draftId, await imagePicker.getPendingImageUris());
+      } catch {
+        store.addProblem(draftId, 'pickerFailed');
+      }
       return draftId;
     },
   };
