@@ -7,12 +7,14 @@ from exports.archive import write_dataset_zip
 from surveys.services.deletion import delete_owner
 from users.models import User
 from users.services.email_codes import delete_email_challenge
+from users.services.sessions import create_user_tombstone
 
 
 @transaction.atomic
 def delete_account(*, user: User) -> None:
     delete_email_challenge(email=user.email)
     delete_owner(owner_id=user.id)
+    create_user_tombstone(user=user)
 
 
 def create_export_file(*, user: User) -> IO[bytes]:

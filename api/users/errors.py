@@ -6,6 +6,11 @@ class InvalidToken(AuthenticationFailed):
     default_detail = "The token is malformed, expired or revoked."
 
 
+class AccountDeleted(AuthenticationFailed):
+    default_code = "account_deleted"
+    default_detail = "The account of this refresh token has been deleted."
+
+
 class WrongCode(ValidationError):
     default_code = "wrong_code"
     default_detail = {"code": ["The code does not match the latest one sent to this address."]}

@@ -3,7 +3,7 @@ from celery import shared_task
 from users.emails import create_sign_in_message
 from users.services.email_codes import CODE_LIFETIME, purge_expired_email_codes
 from users.services.passkey_challenges import purge_expired_challenges
-from users.services.sessions import purge_expired_sessions
+from users.services.sessions import purge_expired_sessions, purge_expired_user_tombstones
 
 
 # OSError covers SMTPException, refused connections and timeouts.
@@ -22,3 +22,4 @@ def purge_expired_credentials() -> None:
     purge_expired_email_codes()
     purge_expired_challenges()
     purge_expired_sessions()
+    purge_expired_user_tombstones()

@@ -23,6 +23,7 @@ export class FakeAccounts {
   private readonly profilesByEmail = new Map<string, Profile>();
   private readonly codesByEmail = new Map<string, string>();
   private sessions: Session[] = [];
+  private readonly refreshTokensOfDeletedAccounts: string[] = [];
 
   sendEmailCode(email: string): void {
     if (!email.includes('@')) throw new HttpError(400, 'invalid', 'email');
@@ -57,6 +58,9 @@ export class FakeAccounts {
 
   /** The newest token rotates; the one before it returns the same successor again. */
   refreshTokens(refreshToken: string): TokenPair {
+    if (this.refreshTokensOfDeletedAccounts.includes(refreshToken)) {
+      throw new HttpError(401, 'account_deleted');
+    }
     const session = this.sessions.find(({ refreshTokens }) =>
       refreshTokens.slice(-2).includes(refreshToken),
     );
@@ -87,6 +91,10 @@ export class FakeAccounts {
   }
 
   deleteProfile(profile: Profile): void {
+    const sessions = this.sessions.filter((session) => session.profile === profile);
+    this.refreshTokensOfDeletedAccounts.push(
+      ...sessions.flatMap(({ refreshTokens }) => refreshTokens),
+    );
     this.profilesByEmail.delete(profile.email);
     this.sessions = this.sessions.filter((session) => session.profile !== profile);
   }

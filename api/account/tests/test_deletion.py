@@ -55,7 +55,18 @@ def test_refresh_token_of_deleted_account_returns_401(user, user_client, anonymo
 
     user_client.delete("/account")
 
-    assert anonymous_client.post("/auth/refresh", body).status_code == 401
+    response = anonymous_client.post("/auth/refresh", body)
+    assert response.status_code == 401
+    assert response.json()["errors"][0]["code"] == "account_deleted"
+
+
+def test_refresh_token_of_user_absent_from_a_backup_returns_invalid_token(user, anonymous_client):
+    body = {"refreshToken": start_session(user=user).refresh_token}
+    user.delete()
+
+    response = anonymous_client.post("/auth/refresh", body)
+
+    assert response.json()["errors"][0]["code"] == "invalid_token"
 
 
 def test_address_of_deleted_account_gets_new_profile(user, user_client):

@@ -2,9 +2,9 @@ from datetime import timedelta
 
 import pytest
 
-from users.models import EmailChallenge, PasskeyChallenge, Session
+from users.models import EmailChallenge, PasskeyChallenge, Session, UserTombstone
 from users.services.passkey_challenges import create_challenge
-from users.services.sessions import start_session
+from users.services.sessions import create_user_tombstone, start_session
 from users.tasks import purge_expired_credentials
 from users.tests.email_requests import get_wrong_code, post_verify, request_code
 
@@ -49,3 +49,13 @@ def test_purge_deletes_session_after_90_days(user, clock, age_days, expected_row
     purge_expired_credentials()
 
     assert Session.objects.count() == expected_row_count
+
+
+@pytest.mark.parametrize(("age_days", "expected_row_count"), [(89, 1), (91, 0)])
+def test_purge_deletes_user_tombstone_after_90_days(user, clock, age_days, expected_row_count):
+    create_user_tombstone(user=user)
+    clock.shift(timedelta(days=age_days))
+
+    purge_expired_credentials()
+
+    assert UserTombstone.objects.count() == expected_row_count

@@ -33,12 +33,16 @@ export function requireScope(scopeStore: ScopeStore): OwnerScope {
   return scope;
 }
 
-export function createOwnerScope(device: DeviceContext, ownerId: string): OwnerScope {
+export function createOwnerScope(
+  device: DeviceContext,
+  ownerId: string,
+  onAccountDeleted: () => void,
+): OwnerScope {
   const { adapters, apiUrl, clock, connectivityStore, sessionStore } = device;
   const { keyValueStore } = adapters;
   const controller = new AbortController();
   const { signal } = controller;
-  const getAccessToken = createTokenProvider({ ...device, ownerId, signal });
+  const getAccessToken = createTokenProvider({ ...device, ownerId, signal, onAccountDeleted });
   const connection = { apiUrl, clock, signal, getAccessToken };
   const api = createApiClient(connection);
   const storage = createSurveyStorage(adapters, ownerId);

@@ -3,6 +3,7 @@ import { it } from 'node:test';
 import type { CreateClient } from './contractClient';
 
 const REFUSED_TOKEN = { kind: 'http', status: 401, code: 'invalid_token' };
+const DELETED_ACCOUNT = { kind: 'http', status: 401, code: 'account_deleted' };
 
 export function defineSessionContract(createClient: CreateClient) {
   it('answers expired_code when the address has no unused code', async () => {
@@ -47,7 +48,7 @@ export function defineSessionContract(createClient: CreateClient) {
     await api.sendRequest((client) => client.DELETE('/account'));
 
     await assert.rejects(getProfile(), REFUSED_TOKEN);
-    await assert.rejects(refreshTokens(signIn.refreshToken), REFUSED_TOKEN);
+    await assert.rejects(refreshTokens(signIn.refreshToken), DELETED_ACCOUNT);
   });
 
   it('changes only the profile fields that a PATCH names', async () => {

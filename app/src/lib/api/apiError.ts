@@ -30,6 +30,11 @@ export class ApiError extends Error {
   }
 }
 
+/** Whether a token refresh was refused because its account has been deleted. */
+export function isAccountDeletedError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'account_deleted';
+}
+
 /** Whether the API itself answered with this status. */
 export function hasHttpStatus(error: unknown, status: number): boolean {
   return error instanceof ApiError && error.kind === 'http' && error.status === status;

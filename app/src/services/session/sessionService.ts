@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
+import { isAccountDeletedError } from '../../lib/api/apiError';
 import { noContentSchema, signInSchema } from '../../lib/api/responseSchemas';
 import { createSemaphore } from '../../lib/semaphore';
 import type { ProfileChanges } from '../../models/profile';
@@ -7,7 +8,7 @@ import { createProfileChangeStorage } from '../../stores/profileChangeStorage';
 import type { Session, SessionState } from '../../stores/sessionStore';
 import type { Profile, SignIn } from '../../types/api';
 import type { DeviceContext } from '../deviceContext';
-import { createOwnerScope, requireScope, type ScopeStore } from '../ownerScope';
+import { createOwnerScope, requireScope, type OwnerScope, type ScopeStore } from '../ownerScope';
 import type { SyncService } from '../sync/syncService';
 import type { GetAccessToken } from './tokenProvider';
 
@@ -33,7 +34,12 @@ export function createSessionService(
   const sessionLock = createSemaphore(1);
 
   function openSession(session: Session): void {
-    scopeStore.setState({ scope: createOwnerScope(device, session.profile.id) });
+    const scope = createOwnerScope(device, session.profile.id, () => {
+      sessionLock
+        .runTask(() => eraseAccount(scope))
+        .catch((error) => console.warn(`Cannot erase the data of owner ${scope.ownerId}`, error));
+    });
+    scopeStore.setState({ scope });
     sessionStore.publishSession(session);
   }
 
@@ -82,6 +88,24 @@ export function createSessionService(
     void sync.requestSync();
   }
 
+  async function eraseAccount(scope: OwnerScope): Promise<void> {
+    if (scopeStore.getState().scope !== scope) return;
+    await scope.closeScope();
+    await eraseOwnerData(adapters, scope.ownerId).finally(closeSession);
+  }
+
+  async function deleteAccount(): Promise<void> {
+    const scope = requireScope(scopeStore);
+    try {
+      await scope.api.sendRequest((client) => client.DELETE('/account'), {
+        schema: noContentSchema,
+      });
+    } catch (error) {
+      if (!isAccountDeletedError(error)) throw error;
+    }
+    await eraseAccount(scope);
+  }
+
   async function acceptSignIn(signIn: SignIn): Promise<void> {
     await sessionLock.runTask(() => replaceSession(signIn));
     void sync.refreshSurveys();
@@ -92,6 +116,7 @@ export function createSessionService(
     acceptSignIn,
     restoreSession: () => sessionLock.runTask(restoreSession),
     signOut: () => sessionLock.runTask(() => savePendingChanges().then(closeSession)),
+    deleteAccount: () => sessionLock.runTask(deleteAccount),
     getAccessToken: async (refusedToken) => requireScope(scopeStore).getAccessToken(refusedToken),
 
     async sendEmailCode(email, languageTag) {
@@ -120,13 +145,5 @@ export function createSessionService(
       void sync.requestSync();
       await write;
     },
-
-    deleteAccount: () =>
-      sessionLock.runTask(async () => {
-        const { api, ownerId, closeScope } = requireScope(scopeStore);
-        await api.sendRequest((client) => client.DELETE('/account'), { schema: noContentSchema });
-        await closeScope();
-        await eraseOwnerData(adapters, ownerId).finally(closeSession);
-      }),
   };
 }

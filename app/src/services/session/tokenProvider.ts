@@ -1,5 +1,5 @@
 import type { ApiClient } from '../../lib/api/apiClient';
-import { ApiError, hasHttpStatus } from '../../lib/api/apiError';
+import { ApiError, hasHttpStatus, isAccountDeletedError } from '../../lib/api/apiError';
 import { tokenPairSchema } from '../../lib/api/responseSchemas';
 import type { SessionStore } from '../../stores/sessionStore';
 import type { TokenStorage } from '../../stores/tokenStorage';
@@ -15,10 +15,11 @@ interface TokenProviderOptions {
   tokenStorage: TokenStorage;
   /** Aborted when this owner signs out. */
   signal: AbortSignal;
+  onAccountDeleted: () => void;
 }
 
 export function createTokenProvider(options: TokenProviderOptions): GetAccessToken {
-  const { ownerId, publicApi, sessionStore, tokenStorage, signal } = options;
+  const { ownerId, publicApi, sessionStore, tokenStorage, signal, onAccountDeleted } = options;
   let tokens: TokenPair | null = null;
   let activeRefresh: Promise<TokenPair> | null = null;
 
@@ -48,12 +49,14 @@ export function createTokenProvider(options: TokenProviderOptions): GetAccessTok
         { signal, schema: tokenPairSchema },
       );
       checkSession();
+
       // Stored before use: the server accepts the previous token only until its successor is used.
       await tokenStorage.writeTokens(ownerId, nextTokens);
       tokens = nextTokens;
       return nextTokens;
     } catch (error) {
-      if (hasHttpStatus(error, 401)) return await expireSession();
+      if (isAccountDeletedError(error)) onAccountDeleted();
+      else if (hasHttpStatus(error, 401)) return await expireSession();
       throw error;
     } finally {
       activeRefresh = null;
@@ -64,6 +67,8 @@ export function createTokenProvider(options: TokenProviderOptions): GetAccessTok
     checkSession();
     const currentTokens = tokens ?? (await loadTokens());
     if (currentTokens.accessToken === refusedToken) activeRefresh ??= refreshTokens(currentTokens);
-    return ((await activeRefresh) ?? currentTokens).accessToken;
+
+    const { accessToken } = activeRefresh ? await activeRefresh : currentTokens;
+    return accessToken;
   };
 }
