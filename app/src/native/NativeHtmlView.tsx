@@ -13,6 +13,7 @@ export function NativeHtmlView({
   label,
   onMessage,
   onFailure,
+  onTerminate,
 }: HtmlViewProps): ReactNode {
   const webViewRef = useRef<WebView>(null);
   const source = useMemo(() => ({ html }), [html]);
@@ -29,8 +30,8 @@ export function NativeHtmlView({
       onShouldStartLoadWithRequest={({ url }) => url === PAGE_URL}
       onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
       onError={() => onFailure()}
-      onContentProcessDidTerminate={() => onFailure()}
-      onRenderProcessGone={() => onFailure()}
+      onContentProcessDidTerminate={() => onTerminate()}
+      onRenderProcessGone={() => onTerminate()}
       // Android: keeps a parent ScrollView from taking over a drag that starts on the page.
       nestedScrollEnabled
       overScrollMode="never"

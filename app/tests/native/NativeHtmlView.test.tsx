@@ -17,7 +17,12 @@ jest.mock('react-native-webview', () => {
 });
 
 function renderHtmlView() {
-  const props = { ref: createRef<HtmlViewHandle>(), onMessage: jest.fn(), onFailure: jest.fn() };
+  const props = {
+    ref: createRef<HtmlViewHandle>(),
+    onMessage: jest.fn(),
+    onFailure: jest.fn(),
+    onTerminate: jest.fn(),
+  };
   render(<NativeHtmlView {...props} html="<p>page</p>" label="Map" />);
   return { ...props, webView: screen.getByLabelText('Map') };
 }
@@ -40,16 +45,17 @@ it('passes on the text of a page message', () => {
   expect(onMessage).toHaveBeenCalledWith('{"type":"started"}');
 });
 
-it.each(['error', 'contentProcessDidTerminate', 'renderProcessGone'])(
-  'reports the %s event as a failure',
-  (eventName) => {
-    const { webView, onFailure } = renderHtmlView();
+it.each([
+  ['error', 'onFailure'],
+  ['contentProcessDidTerminate', 'onTerminate'],
+  ['renderProcessGone', 'onTerminate'],
+] as const)('reports the %s event through %s', (eventName, callbackName) => {
+  const htmlView = renderHtmlView();
 
-    fireEvent(webView, eventName, { nativeEvent: {} });
+  fireEvent(htmlView.webView, eventName, { nativeEvent: {} });
 
-    expect(onFailure).toHaveBeenCalledTimes(1);
-  },
-);
+  expect(htmlView[callbackName]).toHaveBeenCalledTimes(1);
+});
 
 it.each([
   ['about:blank', true],

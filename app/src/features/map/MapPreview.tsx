@@ -8,6 +8,9 @@ import { Touchable } from '../../components/Touchable';
 import { FullScreenWindow } from './FullScreenWindow';
 import { MapView, type MapViewProps } from './MapView';
 
+// Bounds the reloads of a page that itself crashes its renderer.
+const MAX_RELOAD_COUNT = 5;
+
 interface MapPreviewProps extends Pick<MapViewProps, 'overlay' | 'cameraTarget' | 'bottomInset'> {
   title: string;
   subtitle?: string;
@@ -23,12 +26,21 @@ export function MapPreview({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [isFullScreen, setIsFullScreen] = useState(false);
+  const [reloadCount, setReloadCount] = useState(0);
   const label = t('site.map.labelWithTitle', { title });
 
   return (
     <View className="flex-1">
       <View pointerEvents="none" className="flex-1">
-        <MapView {...mapProps} label={label} bottomInset={bottomInset} />
+        <MapView
+          key={reloadCount}
+          {...mapProps}
+          label={label}
+          bottomInset={bottomInset}
+          onTerminate={
+            reloadCount < MAX_RELOAD_COUNT ? () => setReloadCount(reloadCount + 1) : undefined
+          }
+        />
       </View>
       <Touchable
         isStretched

@@ -24,6 +24,8 @@ export interface MapViewProps {
   timeoutAction?: ReactNode;
   onGesture?: (message: GestureMessage) => void;
   onFailure?: () => void;
+  /** Handles a terminated renderer, which is otherwise a failure. */
+  onTerminate?: () => void;
 }
 
 /** The offline map. It fills its parent. */
@@ -38,6 +40,7 @@ export function MapView({
   timeoutAction,
   onGesture,
   onFailure,
+  onTerminate,
 }: MapViewProps): ReactNode {
   const { t } = useTranslation();
   const { HtmlView } = useAdapters();
@@ -100,6 +103,7 @@ export function MapView({
           label={label}
           onMessage={handleMessage}
           onFailure={handleFailure}
+          onTerminate={onTerminate ?? handleFailure}
         />
       )}
       {status !== 'rendered' && (

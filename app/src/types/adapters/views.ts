@@ -35,6 +35,8 @@ export interface HtmlViewProps {
   html: string;
   label: string;
   onMessage: (message: string) => void;
-  /** The page failed to load, or the system terminated its renderer. */
+  /** The page failed to load. */
   onFailure: () => void;
+  /** The system terminated the page's renderer, as it may while the app is in the background. */
+  onTerminate: () => void;
 }

@@ -73,6 +73,26 @@ it('fails when the page asset is unreadable', async () => {
   expect(await screen.findByText(FAILURE_TEXT)).toBeOnTheScreen();
 });
 
+it('draws the site on a new page after the renderer is terminated', async () => {
+  const { adapters } = await renderMap();
+  adapters.htmlView.postedMessages.length = 0;
+
+  await act(async () => adapters.htmlView.getProps().onTerminate());
+  const { listMessages } = await startMapPage(adapters.htmlView);
+
+  expect(listMessages('setOverlay')).toMatchObject([{ overlay: { pin: BONAIRE } }]);
+});
+
+it('fails when the renderer is terminated for the sixth time', async () => {
+  const { adapters } = await renderMap();
+
+  for (let terminationCount = 0; terminationCount < 6; terminationCount += 1) {
+    await act(async () => adapters.htmlView.getProps().onTerminate());
+  }
+
+  expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+});
+
 async function renderMapUntilTimeout() {
   const { adapters } = await renderWithProviders(<></>);
   jest.useFakeTimers();

@@ -83,7 +83,7 @@ it.each([
 describe('after the renderer is terminated', () => {
   it('offers entry by hand, filled from what was drawn', async () => {
     const { adapters } = await renderSquare();
-    act(() => adapters.htmlView.getProps().onFailure());
+    act(() => adapters.htmlView.getProps().onTerminate());
 
     fireEvent.press(screen.getByText('Enter by hand'));
 
@@ -93,7 +93,7 @@ describe('after the renderer is terminated', () => {
 
   it('draws the same polygon on a new page after a retry', async () => {
     const { adapters } = await renderSquare();
-    act(() => adapters.htmlView.getProps().onFailure());
+    act(() => adapters.htmlView.getProps().onTerminate());
     adapters.htmlView.postedMessages.length = 0;
 
     fireEvent.press(screen.getByText('Try again'));
@@ -104,7 +104,7 @@ describe('after the renderer is terminated', () => {
 
   it('offers entry by hand again when the retry times out', async () => {
     const { adapters, getSite } = await renderSquare();
-    act(() => adapters.htmlView.getProps().onFailure());
+    act(() => adapters.htmlView.getProps().onTerminate());
     jest.useFakeTimers();
     fireEvent.press(screen.getByText('Try again'));
     await act(() => jest.advanceTimersByTimeAsync(20_000));
@@ -119,7 +119,7 @@ describe('after the renderer is terminated', () => {
     const camera = { center: BONAIRE, zoom: 17 };
     const { adapters, sendMessages } = await renderSiteStep();
     await sendMessages({ type: 'cameraMoved', camera });
-    act(() => adapters.htmlView.getProps().onFailure());
+    act(() => adapters.htmlView.getProps().onTerminate());
 
     fireEvent.press(screen.getByText('Try again'));
     const { listMessages } = await startMapPage(adapters.htmlView);
