@@ -45,6 +45,10 @@ export class MapController {
       this.isStyleLoaded = true;
       this.renderState();
     });
+    // A phone can drop the context in the background. The map then has no style until it is restored.
+    map.on('webglcontextlost', () => {
+      this.isStyleLoaded = false;
+    });
     map.on('load', () => postPageMessage({ type: 'rendered' }));
     map.on('error', ({ error }) => reportError(error));
     map.on('click', (event) => handleTap(map, event, this.overlay));
