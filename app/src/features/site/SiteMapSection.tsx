@@ -20,14 +20,14 @@ const WINDOW_HEIGHT_FRACTION = 0.36;
 
 interface SiteMapSectionProps {
   editor: SiteEditor;
-  onTouchChange: (isTouched: boolean) => void;
+  onTouchStart: () => void;
   onFailure: () => void;
 }
 
 /** The top of the Site step: the choice of geometry type, and the map. */
 export function SiteMapSection({
   editor,
-  onTouchChange,
+  onTouchStart,
   onFailure,
 }: SiteMapSectionProps): ReactNode {
   const { t } = useTranslation();
@@ -61,9 +61,7 @@ export function SiteMapSection({
       <View
         pointerEvents={isEditable ? 'auto' : 'none'}
         style={{ height: topInset + uncoveredHeight + FORM_OVERLAP }}
-        onTouchStart={() => onTouchChange(true)}
-        onTouchEnd={() => onTouchChange(false)}
-        onTouchCancel={() => onTouchChange(false)}
+        onTouchStart={onTouchStart}
       >
         <SiteMap
           editor={editor}

@@ -21,20 +21,30 @@ export function SiteStepScreen(): ReactNode {
 
   function retryMap(): void {
     editor.camera.retainCamera();
-    setIsMapTouched(false);
     setHasMapFailed(false);
+  }
+
+  // Called for any touch in the form: a touch whose target has unmounted reports no end.
+  function unlockScroll(): void {
+    setIsMapTouched(false);
   }
 
   return (
     <StepScreen step="site" summary={<SiteSummary site={editor.site} />}>
-      <StepScrollView isFlush bounces={false} scrollEnabled={hasMapFailed || !isMapTouched}>
+      <StepScrollView
+        isFlush
+        bounces={false}
+        scrollEnabled={hasMapFailed || !isMapTouched}
+        onTouchEnd={unlockScroll}
+        onTouchCancel={unlockScroll}
+      >
         <FieldAnchor fields={['area', 'transectPosition']}>
           {hasMapFailed ? (
             <MapFailureSection editor={editor} onRetry={retryMap} />
           ) : (
             <SiteMapSection
               editor={editor}
-              onTouchChange={setIsMapTouched}
+              onTouchStart={() => setIsMapTouched(true)}
               onFailure={() => setHasMapFailed(true)}
             />
           )}
