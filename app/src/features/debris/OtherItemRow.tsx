@@ -1,6 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { IconTile } from '../../components/IconTile';
 import { Touchable } from '../../components/Touchable';
 import { upsertOtherItem } from '../../models/draft/debrisChanges';
@@ -19,11 +20,16 @@ export function OtherItemRow({ itemId }: { itemId: string }): ReactNode {
     return null;
   }
 
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsEditing(true);
+  }
+
   const closeSheet = (): void => setIsEditing(false);
   const editButton = (
     <Touchable
       aria-label={t('debris.otherItem.editLabel', { label: item.label })}
-      onPress={() => setIsEditing(true)}
+      onPress={openSheet}
       className="-m-1 rounded-button"
       contentClassName="p-1"
     >
