@@ -22,6 +22,15 @@ export async function pressControl(name: string | RegExp) {
   await act(async () => void fireEvent.press(control));
 }
 
+/** Presses a control twice, with no render between the presses. */
+export async function doublePressControl(text: string) {
+  const control = screen.getByText(text);
+  await act(async () => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+}
+
 /** Renders the wizard's routes, offline, behind a start screen with launch buttons for record. */
 export async function renderWizardRoutes(record: SurveyRecord) {
   const testServices = await startTestServices({ records: [record], isOnline: false });

@@ -37,7 +37,9 @@ it('resumes a draft at its step in one tap', async () => {
 
   await userEvent.press(screen.getByRole('button', { name: 'Continue at step 3' }));
 
-  expect(router.push).toHaveBeenLastCalledWith(`/surveys/wizard/${record.id}/debris`);
+  expect(router.push).toHaveBeenLastCalledWith(`/surveys/wizard/${record.id}/debris`, {
+    dangerouslySingular: expect.any(Function),
+  });
 });
 
 it('searches by the name of the country', async () => {

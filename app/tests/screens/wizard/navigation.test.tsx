@@ -1,7 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import type { Draft } from '../../../src/models/draft/draft';
-import { pressControl, renderWizardRoutes } from '../../support/renderWizardRoutes';
+import {
+  doublePressControl,
+  pressControl,
+  renderWizardRoutes,
+} from '../../support/renderWizardRoutes';
 import {
   buildDraft,
   buildDraftRecord,
@@ -28,6 +32,32 @@ it('goes back one step at a time after resuming at step 4, then closes', async (
 
   expect(screen.getByText('Edit survey')).toBeOnTheScreen();
 });
+
+it.each(['Edit survey', 'Repeat survey'])(
+  'opens one wizard on a double tap of %s',
+  async (label) => {
+    await renderWizardRoutes(buildFailedRecord());
+    await doublePressControl(label);
+
+    await pressControl('Close survey');
+
+    expect(screen.queryByLabelText('Close survey')).toBeNull();
+  },
+);
+
+it.each(['Edit survey', 'Repeat survey'])(
+  'opens one wizard when %s is tapped again during the transition',
+  async (label) => {
+    await renderWizardRoutes(buildFailedRecord());
+    const { onPress } = screen.UNSAFE_getByProps({ label }).props;
+    await pressControl(label);
+    await act(async () => onPress());
+
+    await pressControl('Close survey');
+
+    expect(screen.queryByLabelText('Close survey')).toBeNull();
+  },
+);
 
 it('does not load the map when resuming at step 4', async () => {
   const { adapters } = await resumeDraft({ step: 'wildlife' });
