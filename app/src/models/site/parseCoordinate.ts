@@ -24,14 +24,16 @@ export interface Coordinate {
 }
 
 const COORDINATE_PATTERN = /^([NSEW]?) ?([+-]?) ?(\d[\d.,°'" ]*?) ?([NSEW]?)$/;
-const DECIMAL = String.raw`(\d{1,3}(?:[.,]\d*)?)`;
+const DECIMAL_DEGREES = String.raw`(\d{1,3}(?:[.,]\d*)?)`;
+// At most two digits: in "12 05 045", 045 is thousandths of a minute, not 45 seconds.
+const DECIMAL_MINUTES_OR_SECONDS = String.raw`(\d{1,2}(?:[.,]\d*)?)`;
 const WHOLE_DEGREES = String.raw`(\d{1,3})(?: ?° ?| )`;
 const WHOLE_MINUTES = String.raw`(\d{1,2})(?: ?' ?| )`;
 // 12.0834°, 12°05.004' and 12°05'00.2"; a space can replace each symbol.
 const ANGLE_PATTERNS = [
-  new RegExp(`^${DECIMAL} ?°?$`),
-  new RegExp(`^${WHOLE_DEGREES}${DECIMAL} ?'?$`),
-  new RegExp(`^${WHOLE_DEGREES}${WHOLE_MINUTES}${DECIMAL} ?"?$`),
+  new RegExp(`^${DECIMAL_DEGREES} ?°?$`),
+  new RegExp(`^${WHOLE_DEGREES}${DECIMAL_MINUTES_OR_SECONDS} ?'?$`),
+  new RegExp(`^${WHOLE_DEGREES}${WHOLE_MINUTES}${DECIMAL_MINUTES_OR_SECONDS} ?"?$`),
 ];
 
 /** Replaces the typographic variants that keyboards and map apps produce. */

@@ -1,6 +1,12 @@
 import { normalizeCoordinateText, tokenizeCoordinate, type Axis } from './parseCoordinate';
 
 const SURROUNDING_SEPARATORS = /^[ ,;/]+|[ ,;/]+$/g;
+const AMBIGUOUS_PAIR_PATTERNS = [
+  // "12-05.004" and "12.08 - 68.28": the dash is a separator or a minus sign.
+  /[\d°'"](-| - )/,
+  // "16, 8" and "16. 8": a pair, or one number with a stray space.
+  /^[+-]?\d+ ?[.,] ?\d+$/,
+];
 
 function isInsideNumber(text: string, index: number): boolean {
   // A single comma separates the pair; several between digits are decimal commas.
@@ -10,15 +16,8 @@ function isInsideNumber(text: string, index: number): boolean {
   );
 }
 
-/**
- * Splits text that holds a latitude and a longitude. Returns null for a single coordinate, for
- * unreadable text, and for text that can be split in more than one way.
- */
-export function splitCoordinatePair(pairText: string): Record<Axis, string> | null {
-  const text = normalizeCoordinateText(pairText);
-  if (tokenizeCoordinate(text)) {
-    return null;
-  }
+/** Returns every distinct way to split text into two coordinates. */
+function listSplits(text: string): [first: string, second: string][] {
   const splits = new Map<string, string>();
   for (let index = 1; index < text.length; index += 1) {
     const first = text.slice(0, index).replace(SURROUNDING_SEPARATORS, '');
@@ -27,7 +26,19 @@ export function splitCoordinatePair(pairText: string): Record<Axis, string> | nu
       splits.set(first, second);
     }
   }
-  const [split, ...otherSplits] = splits;
+  return [...splits];
+}
+
+/**
+ * Splits text that holds a latitude and a longitude. Returns null for a single coordinate, for
+ * unreadable text, and for text that has more than one reading.
+ */
+export function splitCoordinatePair(pairText: string): Record<Axis, string> | null {
+  const text = normalizeCoordinateText(pairText);
+  if (tokenizeCoordinate(text) || AMBIGUOUS_PAIR_PATTERNS.some((pattern) => pattern.test(text))) {
+    return null;
+  }
+  const [split, ...otherSplits] = listSplits(text);
   if (!split || otherSplits.length > 0) {
     return null;
   }

@@ -48,6 +48,17 @@ describe('a pair of coordinates', () => {
   it.each(['12,0834', '12 05.004', '12 05 68 17', 'Salt Pier', ''])('does not split %j', (text) => {
     expect(parseCoordinatePair(text)).toBeNull();
   });
+
+  it.each(['12-05.004', '10.1185 - 99.8156', '10.1185° – 99.8156°'])(
+    'does not read the dash in %j as a minus sign',
+    (text) => {
+      expect(parseCoordinatePair(text)).toBeNull();
+    },
+  );
+
+  it.each(['16, 8', '-16. 8', '16 ,85'])('does not split %j at its stray space', (text) => {
+    expect(parseCoordinatePair(text)).toBeNull();
+  });
 });
 
 describe('one coordinate', () => {
@@ -67,6 +78,7 @@ describe('one coordinate', () => {
     ['12.3.4', 'unreadable'],
     ['12.5 30', 'unreadable'],
     ['12.5 O', 'unreadable'],
+    ['12 05 045', 'unreadable'],
     ["12°60'", 'minutesOutOfRange'],
     ['12 05 60', 'minutesOutOfRange'],
     ['90.1', 'degreesOutOfRange'],
