@@ -7,8 +7,10 @@ import {
   parseCoordinatePair,
   resolveHemisphere,
   setHemisphere,
+  setPairHemisphere,
   type CoordinateInput,
   type CoordinateInputs,
+  type Hemisphere,
 } from '../../models/site/coordinateInputs';
 import type { Axis } from '../../models/site/parseCoordinate';
 import { HemisphereControl } from './HemisphereControl';
@@ -59,6 +61,16 @@ export function CoordinateField<FieldAxis extends Axis>({
     }
   }
 
+  function handleHemisphereChange(hemisphere: Hemisphere<FieldAxis>): void {
+    // A typed pair is split first, because splitting it on blur would reset the hemisphere.
+    const pair = parseCoordinatePair(value.text);
+    if (pair) {
+      onPairChange(setPairHemisphere(pair, hemisphere));
+    } else {
+      onChange(setHemisphere(value, hemisphere));
+    }
+  }
+
   return (
     <TextField
       label={t(`site.coordinates.${axis}`)}
@@ -76,7 +88,7 @@ export function CoordinateField<FieldAxis extends Axis>({
         <HemisphereControl
           axis={axis}
           value={resolveHemisphere(value, axis)}
-          onChange={(hemisphere) => onChange(setHemisphere(value, hemisphere))}
+          onChange={handleHemisphereChange}
         />
       }
     />

@@ -70,6 +70,16 @@ export function setHemisphere<InputAxis extends Axis>(
   return { text, hemisphere };
 }
 
+/** Applies setHemisphere to the input of the axis that hemisphere belongs to. */
+export function setPairHemisphere(
+  pair: CoordinateInputs,
+  hemisphere: Hemisphere<Axis>,
+): CoordinateInputs {
+  return hemisphere === 'N' || hemisphere === 'S'
+    ? { ...pair, manualLatitude: setHemisphere(pair.manualLatitude, hemisphere) }
+    : { ...pair, manualLongitude: setHemisphere(pair.manualLongitude, hemisphere) };
+}
+
 /** Moves a sign or letter from the text to the control. Invalid text stays as it was typed. */
 export function normalizeCoordinateInput<InputAxis extends Axis>(
   input: CoordinateInput<InputAxis>,

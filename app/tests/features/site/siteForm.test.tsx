@@ -28,6 +28,15 @@ describe('entry by hand', () => {
     expect(screen.getByText('12.0834° N, 68.2837° W')).toBeOnTheScreen();
   });
 
+  it('keeps a hemisphere that is tapped before a typed pair is split', async () => {
+    await userEvent.type(screen.getByLabelText('Latitude'), '8.27, 115.59', { skipBlur: true });
+    fireEvent.press(screen.getByText('S'));
+
+    fireEvent(screen.getByLabelText('Latitude'), 'blur');
+
+    expect(screen.getByText('8.2700° S, 115.5900° E')).toBeOnTheScreen();
+  });
+
   it('says why a coordinate is refused', () => {
     fireEvent.changeText(screen.getByLabelText('Latitude'), '99.8156, 10.1185');
 
