@@ -24,7 +24,7 @@ export function buildCurrentSurveyFields(itemCount: number, photoIds: string[]):
   });
 }
 
-/** A client that reaches apiUrl directly, past every injected fault. */
+/** A client that reaches apiUrl directly, without the fault-injecting proxy. */
 export function createDirectClient(apiUrl: string, accessToken?: string): ApiClient {
   return createApiClient({
     apiUrl,

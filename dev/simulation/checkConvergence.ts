@@ -47,7 +47,7 @@ async function checkQueueDrains(phone: SimulatedPhone): Promise<void> {
   assert.deepEqual(phone.records.filter(isWaitingToSend), []);
 }
 
-/** The list hides a survey that misses a photo, so only a PUT proves that it is gone for good. */
+/** The list hides a survey that misses a photo, so only a PUT proves that it has a tombstone. */
 async function checkTombstones(api: ApiClient, model: Model, ownerId: string): Promise<void> {
   const body = { ...buildCurrentSurveyFields(1, []), revision: 1 };
   for (const id of model.deletions.keys()) {

@@ -51,7 +51,7 @@ export const killApp: Command = async (phone, { otherFaults }) => {
 export const killAppDuringUpload: Command = async (phone, simulation) => {
   await submitSurvey(phone, simulation);
   const requestCount = phone.proxy.requests.length;
-  await waitUntil(() => phone.isWaiting || phone.proxy.requests.length > requestCount);
+  await waitUntil(() => phone.isIdleOrBlocked || phone.proxy.requests.length > requestCount);
   await killApp(phone, simulation);
 };
 
@@ -59,7 +59,7 @@ export const killAppDuringUpload: Command = async (phone, simulation) => {
 export const failDeletionAfterUpload: Command = async (phone, simulation) => {
   phone.proxy.addFault({ kind: 'networkError', route: 'GET', count: 1 });
   await submitSurvey(phone, simulation);
-  await waitUntil(() => phone.isWaiting);
+  await waitUntil(() => phone.isIdleOrBlocked);
   phone.proxy.addFault({ kind: 'serverError', route: 'DELETE', count: 1 });
   await deleteSurvey(phone, simulation);
 };
@@ -78,14 +78,14 @@ export const revokeSession: Command = async (phone, { server, otherFaults }) => 
   await sendRequest((client) => client.POST('/auth/signout', { body }));
 };
 
-/** Submits a survey, and kills the API process if it then catches it handling a write. */
+/** Submits a survey, and kills the API process if a write request is then in flight. */
 export const killApi: Command = async (phone, simulation) => {
   const { server, random, otherFaults } = simulation;
   if (!server.restartServer) return;
   const isWriting = (): boolean =>
     [...phone.forwardedRequests].some(({ method }) => method !== 'GET');
   await submitSurvey(phone, simulation);
-  await waitUntil(() => isWriting() || phone.isWaiting);
+  await waitUntil(() => isWriting() || phone.isIdleOrBlocked);
   await setTimeout(random.getInteger(40));
   if (!isWriting()) return;
   otherFaults.push('apiKilledMidRequest');

@@ -8,7 +8,7 @@ export interface ExpectedSurvey {
   photoIds: string[];
 }
 
-/** What the users have done. It knows nothing of queues, retries or faults. */
+/** The users' actions, independent of queues, retries and faults. */
 export interface Model {
   submittedSurveys: Map<string, ExpectedSurvey>;
   /** The phone on which each survey was deleted, by survey id. */

@@ -60,7 +60,7 @@ async function runStep(simulation: Simulation): Promise<void> {
   checkVisibleRecords(phone, model);
   // The sync advances by a few requests only, so that the next command interrupts it.
   const requestCount = phone.proxy.requests.length + random.getInteger(6);
-  await waitUntil(() => phone.isWaiting || phone.proxy.requests.length >= requestCount);
+  await waitUntil(() => phone.isIdleOrBlocked || phone.proxy.requests.length >= requestCount);
 }
 
 /**

@@ -67,7 +67,7 @@ export class SimulatedPhone {
   }
 
   /** Whether nothing more happens until time passes or a request is released. */
-  get isWaiting(): boolean {
+  get isIdleOrBlocked(): boolean {
     return !this.isSyncing || this.proxy.countHeldRequests() > 0;
   }
 

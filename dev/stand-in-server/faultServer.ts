@@ -37,9 +37,10 @@ export async function startFaultServer(handleApiRequest: RequestHandler): Promis
   const injectedFaults: FaultKind[] = [];
   const faults = new Set<Required<Fault>>();
   const stubs: { routePrefix: string; handleRequest: RequestHandler }[] = [];
-  const heldRequests: { output: ServerResponse; deliverRequest: () => Promise<void> }[] = [];
+  const heldRequests: { serverResponse: ServerResponse; deliverRequest: () => Promise<void> }[] =
+    [];
 
-  function takeFault({ route, headers }: ReceivedRequest): FaultKind | null {
+  function consumeFault({ route, headers }: ReceivedRequest): FaultKind | null {
     for (const fault of faults) {
       const isApplicable = fault.kind !== 'refusedToken' || headers.has('Authorization');
       if (!isApplicable || !route.startsWith(fault.route) || fault.skipCount-- > 0) continue;
@@ -50,7 +51,10 @@ export async function startFaultServer(handleApiRequest: RequestHandler): Promis
     return null;
   }
 
-  async function answerRequest(message: IncomingMessage, output: ServerResponse): Promise<void> {
+  async function answerRequest(
+    message: IncomingMessage,
+    serverResponse: ServerResponse,
+  ): Promise<void> {
     // Reading fails when the client aborts while it sends the body.
     const request = await readRequest(message).catch(() => null);
     if (!request) return;
@@ -60,15 +64,15 @@ export async function startFaultServer(handleApiRequest: RequestHandler): Promis
     const holdRequest = (): Promise<Response> =>
       new Promise((resolve) => {
         const deliverRequest = async (): Promise<void> => resolve(await handleRequest(request));
-        heldRequests.push({ output, deliverRequest });
+        heldRequests.push({ serverResponse, deliverRequest });
       });
-    const faultKind = takeFault(request);
+    const faultKind = consumeFault(request);
     const response = faultKind
       ? await FAULT_HANDLERS[faultKind]({ request, handleRequest, holdRequest })
       : await handleRequest(request);
-    if (!response) return void output.destroy();
+    if (!response) return void serverResponse.destroy();
     const body = Buffer.from(await response.arrayBuffer());
-    output.writeHead(response.status, Object.fromEntries(response.headers)).end(body);
+    serverResponse.writeHead(response.status, Object.fromEntries(response.headers)).end(body);
   }
 
   const server = createServer({ keepAliveTimeout: 0 }, answerRequest);
@@ -88,7 +92,8 @@ export async function startFaultServer(handleApiRequest: RequestHandler): Promis
     clearFaults: () => faults.clear(),
     stubResponse: (routePrefix, handleRequest) =>
       void stubs.unshift({ routePrefix, handleRequest }),
-    countHeldRequests: () => heldRequests.filter(({ output }) => !output.destroyed).length,
+    countHeldRequests: () =>
+      heldRequests.filter(({ serverResponse }) => !serverResponse.destroyed).length,
     async releaseHeldRequests() {
       await Promise.all(heldRequests.splice(0).map(({ deliverRequest }) => deliverRequest()));
     },

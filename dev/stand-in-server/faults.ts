@@ -20,7 +20,7 @@ export const FAULT_HANDLERS = {
     return null;
   },
 
-  // A released request reaches the API even if the client has given up on it.
+  // A released request reaches the API even if the client has aborted it.
   noResponse: ({ holdRequest }) => holdRequest(),
 
   captivePortal: async () =>

@@ -8,7 +8,7 @@ export type PhotoImportProblem =
 export interface PhotoImportState {
   /** Picked images that are not yet in the draft. */
   pendingCount: number;
-  /** What went wrong since the picker was last opened. */
+  /** The failures since the picker was last opened. */
   problems: readonly PhotoImportProblem[];
 }
 

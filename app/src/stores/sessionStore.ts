@@ -4,7 +4,7 @@ import { createSemaphore } from '../lib/semaphore';
 import { profileChangesSchema, profileSchema } from '../models/profile';
 import type { FileStore } from '../types/adapters/storage';
 import type { Profile } from '../types/api';
-import { checkWrite } from './storageError';
+import { convertWriteError } from './storageError';
 import { createVersionedJson } from './versionedJson';
 
 // A file survives the loss of the database and, unlike the iOS keychain, not a reinstall.
@@ -54,7 +54,10 @@ export function createSessionStore(fileStore: FileStore): SessionStore {
   function writeSession(session: Session | null): Promise<void> {
     return runTask(() =>
       session
-        ? checkWrite(fileStore.writeFile(SESSION_PATH, serializeValue(session)), SESSION_PATH)
+        ? convertWriteError(
+            fileStore.writeFile(SESSION_PATH, serializeValue(session)),
+            SESSION_PATH,
+          )
         : fileStore.deleteFile(SESSION_PATH),
     );
   }

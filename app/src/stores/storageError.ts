@@ -7,7 +7,7 @@ export class StorageError extends Error {
 }
 
 /** Converts the rejection of an adapter's write. valueName says what was being written. */
-export async function checkWrite(write: Promise<void>, valueName: string): Promise<void> {
+export async function convertWriteError(write: Promise<void>, valueName: string): Promise<void> {
   try {
     await write;
   } catch (error) {

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { KeyValueStore } from '../types/adapters/storage';
 import { getOwnerKeyPrefix } from './ownerData';
-import { checkWrite } from './storageError';
+import { convertWriteError } from './storageError';
 import { createVersionedJson } from './versionedJson';
 
 export interface StoredValueOptions<Value> {
@@ -12,7 +12,7 @@ export interface StoredValueOptions<Value> {
   schema: z.ZodType<Value>;
 }
 
-/** One key of data that the app can do without: a cache, a setting or a hint. */
+/** One key of non-critical data, such as a cache or a setting. */
 export interface StoredValue<Value> {
   /** Resolves to null when the value is absent, unreadable, or of another schemaVersion. */
   readValue(): Promise<Value | null>;
@@ -29,7 +29,8 @@ export function createStoredValue<Value>(
   const { parseValue, serializeValue } = createVersionedJson(schemaVersion, schema);
   return {
     readValue: () => keyValueStore.getItem(key).then(parseValue, () => null),
-    writeValue: (value) => checkWrite(keyValueStore.setItem(key, serializeValue(value)), key),
+    writeValue: (value) =>
+      convertWriteError(keyValueStore.setItem(key, serializeValue(value)), key),
     removeValue: () => keyValueStore.removeItems([key]),
   };
 }

@@ -79,7 +79,7 @@ export function createSurveyLoader(options: SurveyLoaderOptions): SurveyLoader {
       const ids = submittedRecords.slice(0, NEWEST_SURVEY_COUNT).map(({ id }) => id);
       if (ids.join() === newestIds.join()) return;
       newestIds = ids;
-      // Without this hint the next start is slower, but complete.
+      // Without these ids the next start is slower, but complete.
       await storedNewestIds.writeValue(ids).catch(() => undefined);
     },
   };

@@ -32,17 +32,17 @@ export interface ApiClient {
 }
 
 /** Adds the bearer token. After a 401, sends once more with a refreshed token. */
-export async function sendAuthorized<Data>(
+export async function sendAuthorizedRequest<Data>(
   { getAccessToken }: ApiConnection,
-  sendOnce: (headers: Record<string, string>) => Promise<Data>,
+  sendWithHeaders: (headers: Record<string, string>) => Promise<Data>,
 ): Promise<Data> {
-  if (!getAccessToken) return sendOnce({});
+  if (!getAccessToken) return sendWithHeaders({});
   const accessToken = await getAccessToken();
   try {
-    return await sendOnce({ Authorization: `Bearer ${accessToken}` });
+    return await sendWithHeaders({ Authorization: `Bearer ${accessToken}` });
   } catch (error) {
     if (!hasHttpStatus(error, 401)) throw error;
-    return sendOnce({ Authorization: `Bearer ${await getAccessToken(accessToken)}` });
+    return sendWithHeaders({ Authorization: `Bearer ${await getAccessToken(accessToken)}` });
   }
 }
 
@@ -54,7 +54,7 @@ export function createApiClient(connection: ApiConnection): ApiClient {
   const { apiUrl: baseUrl, clock } = connection;
   return {
     sendRequest: (callEndpoint, options = {}) =>
-      sendAuthorized(connection, async (headers) => {
+      sendAuthorizedRequest(connection, async (headers) => {
         const parsedResponse = await runWithTimeout(
           (signal) =>
             callEndpoint(

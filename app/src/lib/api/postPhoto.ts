@@ -1,6 +1,6 @@
 import type { FileUploader } from '../../types/adapters/network';
 import type { PhotoUpload } from '../../types/api';
-import { sendAuthorized, type ApiConnection } from './apiClient';
+import { sendAuthorizedRequest, type ApiConnection } from './apiClient';
 import { checkResponse } from './checkResponse';
 import { photoUploadSchema } from './responseSchemas';
 import { runWithTimeout } from './runWithTimeout';
@@ -24,7 +24,7 @@ export function postPhoto(
   request: PhotoRequest,
 ): Promise<PhotoUpload> {
   const { apiUrl, clock } = connection;
-  return sendAuthorized(connection, (headers) =>
+  return sendAuthorizedRequest(connection, (headers) =>
     runWithTimeout(
       async (signal, restartTimeout) => {
         const response = await fileUploader.uploadFile({

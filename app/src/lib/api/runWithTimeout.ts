@@ -26,7 +26,7 @@ export async function runWithTimeout<Value>(
   signals.forEach((signal) => signal?.addEventListener('abort', abortRequest));
   try {
     return await new Promise<Value>((resolve, reject) => {
-      // The sync loop must go on even if a native request ignores its cancellation.
+      // The sync loop must continue even if a native request ignores its cancellation.
       controller.signal.addEventListener('abort', reject);
       runRequest(controller.signal, restartTimeout).then(resolve, reject);
     });

@@ -6,12 +6,12 @@ import type { SyncError } from './syncError';
 /** Returns the next state, or the same object when the current status does not allow the event. */
 export type Transition = (state: RecordState) => RecordState;
 
-function allowFrom<Status extends RecordState['status']>(
-  statuses: readonly Status[],
+function createTransition<Status extends RecordState['status']>(
+  allowedStatuses: readonly Status[],
   getNextState: (state: RecordState & { status: Status }) => RecordState,
 ): Transition {
   const isAllowed = (state: RecordState): state is RecordState & { status: Status } =>
-    statuses.some((status) => status === state.status);
+    allowedStatuses.some((status) => status === state.status);
   return (state) => (isAllowed(state) ? getNextState(state) : state);
 }
 
@@ -22,7 +22,7 @@ function getLastRevision(state: RecordState): number {
 /** Every change of a survey's state: the event, the statuses that allow it, and the result. */
 export const TRANSITIONS = {
   saveDraft: (draft: Draft): Transition =>
-    allowFrom(['absent', 'draft'], (state) => ({
+    createTransition(['absent', 'draft'], (state) => ({
       status: 'draft',
       id: state.id,
       draft,
@@ -30,7 +30,7 @@ export const TRANSITIONS = {
     })),
 
   submitDraft: (draft: Draft, fields: SurveyFields): Transition =>
-    allowFrom(['absent', 'draft'], (state) => ({
+    createTransition(['absent', 'draft'], (state) => ({
       status: 'queued',
       id: state.id,
       draft,
@@ -38,15 +38,15 @@ export const TRANSITIONS = {
       attemptCount: 0,
     })),
 
-  startUpload: allowFrom(['queued'], (record) => ({ ...record, status: 'uploading' })),
+  startUpload: createTransition(['queued'], (record) => ({ ...record, status: 'uploading' })),
 
-  interruptUpload: allowFrom(['uploading'], (record) => ({ ...record, status: 'queued' })),
+  interruptUpload: createTransition(['uploading'], (record) => ({ ...record, status: 'queued' })),
 
   completeUpload: (survey: SurveyRequest, submittedAt: string): Transition =>
-    allowFrom(['uploading'], ({ id }) => ({ status: 'submitted', id, survey, submittedAt })),
+    createTransition(['uploading'], ({ id }) => ({ status: 'submitted', id, survey, submittedAt })),
 
   failUpload: (lastError: SyncError, nextAttemptAt: number | null): Transition =>
-    allowFrom(['uploading'], (record) => ({
+    createTransition(['uploading'], (record) => ({
       ...record,
       status: 'failed',
       attemptCount: record.attemptCount + 1,
@@ -54,7 +54,7 @@ export const TRANSITIONS = {
       nextAttemptAt,
     })),
 
-  retryUpload: allowFrom(['failed'], ({ id, draft, survey, attemptCount }) => ({
+  retryUpload: createTransition(['failed'], ({ id, draft, survey, attemptCount }) => ({
     status: 'queued',
     id,
     draft,
@@ -62,7 +62,7 @@ export const TRANSITIONS = {
     attemptCount,
   })),
 
-  editSurvey: allowFrom(['failed'], ({ id, draft, survey }) => ({
+  editSurvey: createTransition(['failed'], ({ id, draft, survey }) => ({
     status: 'draft',
     id,
     draft,
@@ -70,15 +70,17 @@ export const TRANSITIONS = {
   })),
 
   // The server may hold any survey that was ever queued, even if no response said so.
-  deleteSurvey: allowFrom(['draft', 'queued', 'uploading', 'failed', 'submitted'], (record) =>
-    record.status === 'draft' && record.revision === 0
-      ? { status: 'absent', id: record.id }
-      : { status: 'deleted', id: record.id },
+  deleteSurvey: createTransition(
+    ['draft', 'queued', 'uploading', 'failed', 'submitted'],
+    (record) =>
+      record.status === 'draft' && record.revision === 0
+        ? { status: 'absent', id: record.id }
+        : { status: 'deleted', id: record.id },
   ),
 
   // A pulled survey replaces neither unsent work nor a pending deletion.
   receiveSurvey: (survey: SurveyRequest, submittedAt: string): Transition =>
-    allowFrom(['absent', 'submitted', 'unreadable'], ({ id }) => ({
+    createTransition(['absent', 'submitted', 'unreadable'], ({ id }) => ({
       status: 'submitted',
       id,
       survey,
@@ -86,13 +88,13 @@ export const TRANSITIONS = {
     })),
 
   receiveUnreadableSurvey: (survey: SurveyRequest, submittedAt: string): Transition =>
-    allowFrom(['absent', 'submitted', 'unreadable'], ({ id }) => ({
+    createTransition(['absent', 'submitted', 'unreadable'], ({ id }) => ({
       status: 'unreadable',
       id,
       pulledRecord: { status: 'submitted', id, survey, submittedAt },
     })),
 
-  receiveTombstone: allowFrom(
+  receiveTombstone: createTransition(
     ['draft', 'queued', 'uploading', 'failed', 'submitted', 'deleted', 'unreadable'],
     ({ id }) => ({ status: 'absent', id }),
   ),

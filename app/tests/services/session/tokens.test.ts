@@ -29,7 +29,7 @@ it('refreshes once when the access token expires between two photos', async () =
 });
 
 it.each(['lostResponse', 'serverError', 'captivePortal'] as const)(
-  'keeps the session when the refresh meets a %s',
+  'keeps the session when the refresh fails with fault %s',
   async (kind) => {
     const phone = await startTestServices();
     phone.server.expireAccessTokens();
