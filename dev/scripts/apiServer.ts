@@ -2,6 +2,8 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import path from 'node:path';
 import { API_DIRECTORY, DEV_DIRECTORY, PYTHON_PATH } from './paths';
 
+export const API_PORT = Number(process.env.API_PORT ?? 8000);
+
 /** DATABASE_URL, or the local server, with its database replaced by databaseName. */
 export function getDatabaseUrl(databaseName: string): string {
   const url = new URL(process.env.DATABASE_URL ?? 'postgresql:///');

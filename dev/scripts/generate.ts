@@ -3,11 +3,11 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-
 import openapiTypeScript, { astToString } from 'openapi-typescript';
 import ts from 'typescript';
+import { runScript } from './childProcesses';
+import { ROOT_DIRECTORY } from './paths';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 const GENERATED_DIRECTORY = 'app/src/generated';
 const TYPES_HEADER = '// Generated from api/openapi.yaml by `npm run generate`. Do not edit.\n\n';
 
@@ -49,10 +49,11 @@ async function generateContentsByPath(): Promise<Map<string, string>> {
   return contentsByPath;
 }
 
-async function main(): Promise<void> {
+runScript(async () => {
   for (const [relativePath, content] of await generateContentsByPath()) {
     const filePath = path.join(ROOT_DIRECTORY, relativePath);
     if (existsSync(filePath) && readFileSync(filePath, 'utf8') === content) continue;
+
     if (process.argv.includes('--check')) {
       console.error(`${relativePath} is stale. Run \`npm run generate\`.`);
       process.exitCode = 1;
@@ -62,6 +63,4 @@ async function main(): Promise<void> {
       console.log(`Wrote ${relativePath}`);
     }
   }
-}
-
-void main();
+});

@@ -1,10 +1,10 @@
-import { spawnApiServer } from './apiServer';
+import { API_PORT, spawnApiServer } from './apiServer';
 import { runScript, waitForExit } from './childProcesses';
 import { requireFreePort, requireServerPackages } from './prerequisites';
 
 runScript(async () => {
   requireServerPackages();
-  await requireFreePort(Number(process.env.API_PORT ?? 8000));
+  await requireFreePort(API_PORT);
 
   const apiServer = spawnApiServer({}, process.argv.slice(2));
   process.on('SIGINT', () => apiServer.kill());

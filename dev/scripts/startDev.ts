@@ -1,13 +1,12 @@
 import type { ChildProcess } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import qrCode from 'qrcode-terminal';
-import { spawnApiServer } from './apiServer';
+import { API_PORT, spawnApiServer } from './apiServer';
 import { runScript, stopProcess, waitForExit, waitForServer } from './childProcesses';
 import { spawnExpo } from './expoCli';
 import { APP_DIRECTORY, DEV_DIRECTORY } from './paths';
 import { requireFreePort, requireServerPackages } from './prerequisites';
 
-const API_PORT = Number(process.env.API_PORT ?? 8000);
 const PHONE_BUNDLE_PORT = 8081;
 const PREVIEW_PORT = 8082;
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;

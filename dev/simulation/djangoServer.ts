@@ -2,7 +2,7 @@ import type { ChildProcess } from 'node:child_process';
 import { getDatabaseUrl, spawnApiServer } from '../scripts/apiServer';
 import { stopProcess, waitForServer } from '../scripts/childProcesses';
 
-export interface DjangoServer {
+interface DjangoServer {
   url: string;
   /** Ends the process with SIGKILL, and resolves when a new one serves the same database. */
   restartServer(): Promise<void>;

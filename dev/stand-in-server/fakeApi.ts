@@ -6,7 +6,7 @@ import { HttpError, parseJsonBody, type ReceivedRequest } from './http';
 
 type Schemas = components['schemas'];
 
-export interface FakeApi {
+interface FakeApi {
   accounts: FakeAccounts;
   surveys: FakeSurveys;
   handleRequest(request: ReceivedRequest): Response;

@@ -40,7 +40,7 @@ export interface Services {
   stopServices(): Promise<void>;
 }
 
-export interface ServicesOptions {
+interface ServicesOptions {
   adapters: Adapters;
   apiUrl: string;
   clock?: Clock;

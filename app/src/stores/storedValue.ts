@@ -4,7 +4,7 @@ import { getOwnerKeyPrefix } from './ownerData';
 import { convertWriteError } from './storageError';
 import { createVersionedJson } from './versionedJson';
 
-export interface StoredValueOptions<Value> {
+interface StoredValueOptions<Value> {
   name: string;
   /** With an ownerId the value is erased with that account; without one it is device-wide. */
   ownerId?: string;

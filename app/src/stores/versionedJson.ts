@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export interface VersionedJson<Value> {
+interface VersionedJson<Value> {
   serializeValue(value: Value): string;
   /** Returns null when text is absent, malformed, or of another schemaVersion. */
   parseValue(text: string | null): Value | null;

@@ -1,9 +1,7 @@
-import itemTypes from '../../generated/itemTypes.json';
 import type { Material, SurveyRequest } from '../../types/api';
+import { getItemMaterial } from '../catalog/itemTypes';
 
 type CountedSurvey = Pick<SurveyRequest, 'debrisCounts'>;
-
-const MATERIAL_BY_ITEM_TYPE_ID = new Map(itemTypes.map(({ id, material }) => [id, material]));
 
 export function countItems(survey: CountedSurvey): number {
   return survey.debrisCounts.reduce((total, { count }) => total + count, 0);
@@ -13,7 +11,7 @@ export function countItemsByMaterial(survey: CountedSurvey): Record<Material, nu
   const countMaterial = (material: Material): number =>
     countItems({
       debrisCounts: survey.debrisCounts.filter(
-        ({ itemTypeId }) => MATERIAL_BY_ITEM_TYPE_ID.get(itemTypeId) === material,
+        ({ itemTypeId }) => getItemMaterial(itemTypeId) === material,
       ),
     });
   return {

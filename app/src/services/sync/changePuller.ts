@@ -10,7 +10,7 @@ import type { SyncContext } from './syncContext';
 // A page holds up to 100 surveys.
 const PAGE_TIMEOUT_MS = 60_000;
 
-export interface ChangePuller {
+interface ChangePuller {
   /** Whether this phone has ever pulled through to the last page. */
   isRestored(): Promise<boolean>;
   pullChanges(): Promise<void>;

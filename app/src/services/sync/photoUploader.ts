@@ -11,7 +11,7 @@ import type { SyncContext } from './syncContext';
 const MAX_SENDING_COUNT = 2;
 const MAX_REQUEST_COUNT = 3;
 
-export interface PhotoUploader {
+interface PhotoUploader {
   /** Resolves to the outcome of the first failed photo, or to null if the server has them all. */
   uploadMissingPhotos(
     survey: Survey,

@@ -11,7 +11,7 @@ import { classifySyncError, type SyncOutcome } from './classifySyncError';
 import { createPhotoUploader } from './photoUploader';
 import type { SyncContext } from './syncContext';
 
-export interface SurveyUploader {
+interface SurveyUploader {
   /** Resolves once no survey is Queued or no request can be sent. Failures go to the records. */
   uploadQueuedSurveys(): Promise<void>;
   abortUpload(id: string): void;
