@@ -17,7 +17,20 @@ const GROUPED_FORMATS = [
   { groupSeparator: ' ', pattern: /^-?[1-9]\d{0,2}( \d{3})+([.,]\d*)?$/ },
 ];
 
-function readDecimal(ungroupedText: string): number {
+// The number pad of a phone set to Arabic can have only these digits and this decimal separator.
+const ARABIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
+const ARABIC_DECIMAL_SEPARATOR = '\u066b';
+
+function normalizeNumberText(text: string, decimalSeparator: DecimalSeparator): string {
+  return text
+    .trim()
+    .replace(/\s+/g, ' ')
+    .replace('−', '-')
+    .replace(/[\u0660-\u0669]/g, (digit) => String(ARABIC_DIGITS.indexOf(digit)))
+    .replace(ARABIC_DECIMAL_SEPARATOR, decimalSeparator);
+}
+
+function parseDecimal(ungroupedText: string): number {
   return Number(ungroupedText.replace(',', '.'));
 }
 
@@ -29,7 +42,7 @@ export function parseNumber(
   typedText: string,
   decimalSeparator: DecimalSeparator,
 ): Result<number, ParseNumberError> {
-  const text = typedText.trim().replace(/\s+/g, ' ').replace('−', '-');
+  const text = normalizeNumberText(typedText, decimalSeparator);
   if (text === '') {
     return { ok: false, error: { code: 'required' } };
   }
@@ -37,15 +50,15 @@ export function parseNumber(
     const groupedValue = Number(text.replace(/[.,]/, ''));
     return {
       ok: false,
-      error: { code: 'ambiguousNumber', groupedValue, decimalValue: readDecimal(text) },
+      error: { code: 'ambiguousNumber', groupedValue, decimalValue: parseDecimal(text) },
     };
   }
   if (UNGROUPED_PATTERN.test(text)) {
-    return { ok: true, value: readDecimal(text) };
+    return { ok: true, value: parseDecimal(text) };
   }
   const format = GROUPED_FORMATS.find(({ pattern }) => pattern.test(text));
   if (format) {
-    return { ok: true, value: readDecimal(text.replaceAll(format.groupSeparator, '')) };
+    return { ok: true, value: parseDecimal(text.replaceAll(format.groupSeparator, '')) };
   }
   return { ok: false, error: { code: 'invalidNumber' } };
 }
