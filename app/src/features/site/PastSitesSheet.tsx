@@ -33,7 +33,7 @@ export function PastSitesSheet({ pastSites, onSelect, onDismiss }: PastSitesShee
   const locale = useLocale();
   const [query, setQuery] = useState('');
   const isSearchable = pastSites.length >= MIN_SEARCHABLE_SITE_COUNT;
-  const normalizedQuery = normalizeSearchText(query.trim());
+  const normalizedQuery = normalizeSearchText(query);
   const matchingSites = pastSites.filter(({ survey }) =>
     normalizeSearchText(survey.siteName).includes(normalizedQuery),
   );

@@ -5,7 +5,7 @@ import { Field } from '../../components/Field';
 import { PickerField } from '../../components/PickerField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { wildlifeOutcomeValues, wildlifeStatusValues } from '../../generated/apiSchema';
-import surveyLimits from '../../generated/surveyLimits.json';
+import { ANIMAL_COUNT_RANGE } from '../../models/wildlife/wildlifeRecord';
 import type { WildlifeRecord } from '../../types/api';
 import { ITEM_ICONS } from '../catalog/itemIcons';
 import { useCatalog } from '../catalog/useCatalog';
@@ -42,8 +42,7 @@ export function AnimalDetailFields({ record, onChange }: AnimalDetailFieldsProps
         trailing={
           <CountStepper
             label={t('wildlife.form.count')}
-            min={surveyLimits.minAnimalCount}
-            max={surveyLimits.maxAnimalCount}
+            {...ANIMAL_COUNT_RANGE}
             value={record.count}
             onChange={(count) => onChange({ count })}
           />

@@ -1,5 +1,6 @@
 import type { ItemTypeId } from '../../types/api';
 import { EMPTY_QUANTITY_INPUT } from '../input/numberInput';
+import { upsertById } from '../upsertById';
 import type { DebrisDraft, OtherItem } from './draft';
 
 export const EMPTY_DEBRIS: DebrisDraft = {
@@ -18,12 +19,8 @@ export function setItemCount(
   return { ...debris, itemCounts: { ...debris.itemCounts, [itemTypeId]: count } };
 }
 
-/** Replaces the item that has the same id, or appends it. */
 export function upsertOtherItem(debris: DebrisDraft, item: OtherItem): DebrisDraft {
-  const otherItems = debris.otherItems.some(({ id }) => id === item.id)
-    ? debris.otherItems.map((storedItem) => (storedItem.id === item.id ? item : storedItem))
-    : [...debris.otherItems, item];
-  return { ...debris, otherItems };
+  return { ...debris, otherItems: upsertById(debris.otherItems, item) };
 }
 
 export function removeOtherItem(debris: DebrisDraft, itemId: string): DebrisDraft {

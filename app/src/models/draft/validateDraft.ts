@@ -1,16 +1,12 @@
 import surveyLimits from '../../generated/surveyLimits.json';
-import type { WildlifeRecord } from '../../types/api';
-import { checkWholeNumber } from '../input/numberInput';
-import { countCharacters } from '../input/textInput';
 import type { Result } from '../result';
 import type { SiteErrors } from '../site/siteErrors';
 import { validateSite } from '../site/validateSite';
 import type { SurveyFields } from '../survey/surveyRecord';
+import { isValidWildlifeRecord } from '../wildlife/wildlifeRecord';
 import type { Draft } from './draft';
 import { validateDebris, type DebrisErrors } from './validateDebris';
 import { validateDive, type DiveErrors, type ValidationContext } from './validateDive';
-
-const ANIMAL_COUNT_RANGE = { min: surveyLimits.minAnimalCount, max: surveyLimits.maxAnimalCount };
 
 export interface DraftErrors {
   site?: SiteErrors;
@@ -18,16 +14,6 @@ export interface DraftErrors {
   debris?: DebrisErrors;
   wildlife?: { code: 'invalidRecord' };
   photos?: { code: 'tooManyPhotos' };
-}
-
-function isValidWildlifeRecord({ speciesName, count, status, outcome }: WildlifeRecord): boolean {
-  const nameLength = countCharacters(speciesName);
-  return (
-    nameLength > 0 &&
-    nameLength <= surveyLimits.maxNameLength &&
-    checkWholeNumber(count, ANIMAL_COUNT_RANGE).ok &&
-    (status === 'entangled' || outcome === null)
-  );
 }
 
 /** Turns a draft into a survey that the server accepts, or returns every error. */

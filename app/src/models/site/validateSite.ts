@@ -1,5 +1,6 @@
 import surveyLimits from '../../generated/surveyLimits.json';
 import { parseNumber, type DecimalSeparator } from '../input/parseNumber';
+import { countCharacters } from '../input/textInput';
 import type { Result } from '../result';
 import { parseCoordinateInput } from './coordinateInputs';
 import { getSitePosition, measureSite, parseTransectSide } from './measureSite';
@@ -29,7 +30,7 @@ function findManualErrors(site: SiteDraft, decimalSeparator: DecimalSeparator): 
 }
 
 function findDetailErrors({ name, country, environment }: SiteDraft): SiteErrors {
-  const nameLength = [...name.trim()].length;
+  const nameLength = countCharacters(name);
   return {
     ...(nameLength === 0 && { name: { code: 'required' } }),
     ...(nameLength > surveyLimits.maxNameLength && { name: { code: 'tooLong' } }),

@@ -1,4 +1,5 @@
 import type { WildlifeRecord } from '../../types/api';
+import { upsertById } from '../upsertById';
 
 export function createWildlifeRecord(id: string): WildlifeRecord {
   return {
@@ -12,17 +13,14 @@ export function createWildlifeRecord(id: string): WildlifeRecord {
   };
 }
 
-/** Replaces the record that has the same id, or appends it. A dead animal has no outcome. */
+/** Trims speciesName, and clears the outcome of a dead animal. */
 export function upsertWildlifeRecord(
   records: readonly WildlifeRecord[],
   editedRecord: WildlifeRecord,
 ): WildlifeRecord[] {
-  const savedRecord = {
+  return upsertById(records, {
     ...editedRecord,
     speciesName: editedRecord.speciesName.trim(),
     outcome: editedRecord.status === 'dead' ? null : editedRecord.outcome,
-  };
-  return records.some(({ id }) => id === savedRecord.id)
-    ? records.map((record) => (record.id === savedRecord.id ? savedRecord : record))
-    : [...records, savedRecord];
+  });
 }
