@@ -3,6 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../hooks/useLocale';
+import { joinFacts } from '../../lib/joinFacts';
 import { listDebrisCounts } from '../../models/draft/debrisCounts';
 import { getSiteAreaM2 } from '../../models/site/measureSite';
 import {
@@ -14,7 +15,8 @@ import { MaterialBar } from '../catalog/MaterialBar';
 import { useWeightText } from '../debris/useWeightText';
 import { useFormatDensity } from '../surveys/detail/useFormatDensity';
 import { useDraft } from '../wizard/useDraft';
-import { joinFacts, SummaryRow, SummaryText } from './SummaryRow';
+import { SummaryRow } from './SummaryRow';
+import { SummaryText } from './SummaryText';
 
 export function DebrisSummaryRow(): ReactNode {
   const { t } = useTranslation();

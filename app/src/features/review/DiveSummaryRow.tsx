@@ -5,7 +5,8 @@ import { useLocale } from '../../hooks/useLocale';
 import { validateDive } from '../../models/draft/validateDive';
 import { useDraft } from '../wizard/useDraft';
 import { useValidationContext } from '../wizard/useValidationContext';
-import { SummaryRow, SummaryText } from './SummaryRow';
+import { SummaryRow } from './SummaryRow';
+import { SummaryText } from './SummaryText';
 
 export function DiveSummaryRow(): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useLocale } from '../../hooks/useLocale';
 import { getSiteAreaM2 } from '../../models/site/measureSite';
 import { useDraft } from '../wizard/useDraft';
-import { SummaryRow, SummaryText } from './SummaryRow';
+import { SummaryRow } from './SummaryRow';
+import { SummaryText } from './SummaryText';
 
 export function SiteSummaryRow(): ReactNode {
   const { t } = useTranslation();

@@ -9,32 +9,6 @@ import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { WizardStep } from '../../models/draft/draft';
 import { useEditStep } from './useEditStep';
 
-type OptionalText = string | null | false;
-
-export function joinFacts(facts: readonly OptionalText[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
-
-export function SummaryText({
-  title,
-  facts,
-}: {
-  title: string;
-  facts: readonly OptionalText[];
-}): ReactNode {
-  const caption = joinFacts(facts);
-  return (
-    <View accessible>
-      <AppText font="semibold">{title}</AppText>
-      {caption !== '' && (
-        <AppText variant="caption" color="muted">
-          {caption}
-        </AppText>
-      )}
-    </View>
-  );
-}
-
 interface SummaryRowProps {
   step: WizardStep;
   icon: LucideIcon;

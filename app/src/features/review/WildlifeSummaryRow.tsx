@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWildlifeText } from '../wildlife/useWildlifeText';
 import { useDraft } from '../wizard/useDraft';
-import { SummaryRow, SummaryText } from './SummaryRow';
+import { SummaryRow } from './SummaryRow';
+import { SummaryText } from './SummaryText';
 
 export function WildlifeSummaryRow(): ReactNode {
   const { t } = useTranslation();

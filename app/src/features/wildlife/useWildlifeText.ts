@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinFacts } from '../../lib/joinFacts';
 import type { WildlifeRecord } from '../../types/api';
 import { useCatalog } from '../catalog/useCatalog';
 import { getSpeciesName } from './getSpeciesName';
@@ -18,7 +19,7 @@ export function useWildlifeText(): (record: WildlifeRecord) => { title: string; 
         total: count,
         name: getSpeciesName(t, taxonId, speciesName),
       }),
-      subtitle: facts.filter(Boolean).join(' · '),
+      subtitle: joinFacts(facts),
     };
   };
 }
