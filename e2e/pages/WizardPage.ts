@@ -50,7 +50,7 @@ export class WizardPage {
 
   /** Taps Next until step is shown. */
   async goToStep(step: Step) {
-    const currentNumber = Number((await this.progress.innerText()).match(/\d/));
+    const currentNumber = Number((await this.progress.innerText()).match(/\d/)?.[0]);
     for (let number = currentNumber + 1; number <= STEP_NUMBERS[step]; number++) {
       await this.tapNext();
       await expect(this.progress).toContainText(`Step ${number}`);

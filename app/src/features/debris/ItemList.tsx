@@ -42,6 +42,7 @@ export function ItemList({ filter, query }: ItemListProps): ReactNode {
 
   if (rows.length === 0) {
     const reason = query === '' ? 'nothingCounted' : 'noMatch';
+    // The wrapper stops the message from growing, so the Add button stays directly below it.
     return (
       <View>
         <IllustratedMessage

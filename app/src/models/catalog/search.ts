@@ -27,22 +27,30 @@ export function createSearchEntry<Id>(id: Id, label: string, synonyms = ''): Sea
   return { id, labelWords: splitWords(label), allWords: splitWords(`${label} ${synonyms}`) };
 }
 
+/** Labels are singular, and a counted item is often typed as a plural. */
+function isWordMatch(word: string, term: string): boolean {
+  return [word, `${word}s`, `${word}es`, `${word}x`].includes(term);
+}
+
+function isPrefixMatch(word: string, term: string): boolean {
+  return word.startsWith(term) || isWordMatch(word, term);
+}
+
+function isSubstringMatch(word: string, term: string): boolean {
+  return word.includes(term);
+}
+
 /** Lower is better; -1 is no match. */
 function getMatchRank({ labelWords, allWords }: SearchEntry<unknown>, terms: string[]): number {
-  // Labels are singular, and a counted item is often typed as a plural.
-  const isWord = (word: string, term: string): boolean =>
-    [word, `${word}s`, `${word}es`, `${word}x`].includes(term);
-  const isPrefix = (word: string, term: string): boolean =>
-    word.startsWith(term) || isWord(word, term);
-  const hasAllTerms = (words: string[], isMatch: typeof isWord): boolean =>
-    terms.every((term) => words.some((word) => isMatch(word, term)));
-
-  return [
-    hasAllTerms(labelWords, isWord),
-    hasAllTerms(labelWords, isPrefix),
-    hasAllTerms(allWords, isPrefix),
-    hasAllTerms(allWords, (word, term) => word.includes(term)),
-  ].indexOf(true);
+  const rankedRules = [
+    { words: labelWords, isMatch: isWordMatch },
+    { words: labelWords, isMatch: isPrefixMatch },
+    { words: allWords, isMatch: isPrefixMatch },
+    { words: allWords, isMatch: isSubstringMatch },
+  ];
+  return rankedRules.findIndex(({ words, isMatch }) =>
+    terms.every((term) => words.some((word) => isMatch(word, term))),
+  );
 }
 
 /** Returns the ids of the entries that match every word of query, best match first. */

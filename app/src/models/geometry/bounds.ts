@@ -14,6 +14,7 @@ export function calculateBounds(positions: readonly Position[]): Bounds {
     .sort((first, second) => first - second);
   let west = Math.min(...longitudes);
   let east = Math.max(...longitudes);
+  // The bounds exclude the widest gap between adjacent longitudes.
   longitudes.forEach((lng, index) => {
     const nextLng = longitudes[index + 1];
     if (nextLng !== undefined && lng + 360 - nextLng < east - west) {

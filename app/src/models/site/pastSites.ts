@@ -17,7 +17,10 @@ export interface PastSite {
 function compareNewestFirst(first: DatedSite, second: DatedSite): number {
   const firstStart = first.date + first.startTime;
   const secondStart = second.date + second.startTime;
-  return Number(firstStart < secondStart) - Number(firstStart > secondStart);
+  if (firstStart === secondStart) {
+    return 0;
+  }
+  return firstStart < secondStart ? 1 : -1;
 }
 
 /** Returns one entry per siteId: nearest to origin first or, without an origin, newest first. */
