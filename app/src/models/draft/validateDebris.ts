@@ -15,7 +15,7 @@ import type { DebrisDraft, OtherItem } from './draft';
 export const ITEM_COUNT_RANGE = { min: 0, max: surveyLimits.maxItemCount };
 const WEIGHT_RANGE = { min: 0, max: surveyLimits.maxWeightKg, quantity: 'weight' } as const;
 
-export type DebrisFields = Pick<
+type DebrisFields = Pick<
   SurveyRequest,
   'debrisFree' | 'debrisCounts' | 'totalWeightKg' | 'weightEstimated'
 >;

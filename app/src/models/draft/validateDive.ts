@@ -29,7 +29,7 @@ export interface ValidationContext {
   today: string;
 }
 
-export type DiveFields = Pick<
+type DiveFields = Pick<
   SurveyRequest,
   'date' | 'startTime' | 'durationMin' | 'minDepthM' | 'maxDepthM' | 'participants' | 'note'
 >;

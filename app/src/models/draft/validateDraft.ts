@@ -8,7 +8,7 @@ import type { Draft } from './draft';
 import { validateDebris, type DebrisErrors } from './validateDebris';
 import { validateDive, type DiveErrors, type ValidationContext } from './validateDive';
 
-export interface DraftErrors {
+interface DraftErrors {
   site?: SiteErrors;
   dive?: DiveErrors;
   debris?: DebrisErrors;

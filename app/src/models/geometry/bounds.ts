@@ -1,7 +1,7 @@
 import type { Position } from '../../types/api';
 import { normalizePosition } from './position';
 
-export type Bounds = [west: number, south: number, east: number, north: number];
+type Bounds = [west: number, south: number, east: number, north: number];
 
 /**
  * Returns the narrowest bounds of positions, which must not be empty. East exceeds 180 when the

@@ -1,7 +1,7 @@
 import surveyLimits from '../../generated/surveyLimits.json';
 import type { SiteDraft } from './siteDraft';
 
-export type EditingHint =
+type EditingHint =
   | 'firstPoint'
   | 'nextPoint'
   | 'editPoints'

@@ -16,7 +16,7 @@ export type CoordinateErrorCode =
   | 'wrongAxis'
   | 'conflictingSign';
 
-export interface Coordinate {
+interface Coordinate {
   /** Never negative. */
   degrees: number;
   /** Null when the text has neither a sign nor a hemisphere letter. */
