@@ -47,7 +47,7 @@ export class CameraController {
   private frameTarget(): void {
     const camera = this.target && this.calculateCamera(this.target);
     if (camera) {
-      // An animated flight would read the tiles of every zoom level on its way.
+      // flyTo would read the tiles of every intermediate zoom level.
       this.map.jumpTo(camera);
     }
   }

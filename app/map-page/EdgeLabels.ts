@@ -17,17 +17,17 @@ export class EdgeLabels {
   constructor(private readonly map: MapLibreMap) {}
 
   renderLabels(points: Position[], format: DistanceFormat): void {
-    // Labels would hide the place where edges intersect.
+    // Labels would hide the intersection.
     const intersectingIndexes = findIntersectingEdges(points).map((edge) => edge.startIndex);
     // The ring of two points has the same edge twice.
     const edges = listEdges(points).slice(0, points.length === 2 ? 1 : undefined);
     this.markers.forEach((marker) => marker.remove());
     this.markers = edges
-      .filter((edge) => !intersectingIndexes.includes(edge.startIndex) && this.hasRoom(edge))
+      .filter((edge) => !intersectingIndexes.includes(edge.startIndex) && this.canFitLabel(edge))
       .map((edge) => this.addMarker(edge, format));
   }
 
-  private hasRoom({ start, end }: Edge): boolean {
+  private canFitLabel({ start, end }: Edge): boolean {
     return this.map.project(start).dist(this.map.project(end)) >= MIN_LABELLED_EDGE_PX;
   }
 

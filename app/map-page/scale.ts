@@ -19,7 +19,7 @@ function listMultiples(min: number, max: number, step: number): number[] {
   return Array.from({ length: 3 * visibleCount }, (_, index) => (firstIndex + index) * step);
 }
 
-function getEnds(values: number[]): number[] {
+function getExtent(values: number[]): number[] {
   return [Math.min(...values), Math.max(...values)];
 }
 
@@ -33,8 +33,8 @@ function createGridFeature(map: MapLibreMap, cellSideM: number): Feature {
   return createFeature({
     type: 'MultiLineString',
     coordinates: [
-      ...latitudes.map((lat) => getEnds(longitudes).map((lng) => [lng, lat])),
-      ...longitudes.map((lng) => getEnds(latitudes).map((lat) => [lng, lat])),
+      ...latitudes.map((lat) => getExtent(longitudes).map((lng) => [lng, lat])),
+      ...longitudes.map((lng) => getExtent(latitudes).map((lat) => [lng, lat])),
     ],
   });
 }

@@ -23,7 +23,7 @@ export class DebrisStepPage {
   }
 
   /** Counts 58 items of five types. */
-  async countTypicalHaul() {
+  async enterSampleCounts() {
     await this.getItem('Fishing line').setCount(37);
     await this.getItem('Plastic drink bottle (up to 0.5 L)').setCount(12);
     await this.getItem('Snack wrapper').setCount(5);

@@ -110,7 +110,7 @@ export class MapPage {
     }
   }
 
-  /** Drags one finger, and returns the function that lifts it. */
+  /** Starts a single-touch drag, and returns the function that ends it. */
   async startDrag(startOffset: OffsetM, endOffset: OffsetM) {
     const start = await this.getScreenPoint(startOffset);
     const end = await this.getScreenPoint(endOffset);

@@ -103,13 +103,13 @@ test('a position that arrives after the user has zoomed does not move the view',
   await site.map.zoomOneLevel('in', '500 km');
 });
 
-test('dragging a point changes the area before the finger lifts', async ({ page }) => {
+test('dragging a point changes the area before the drag ends', async ({ page }) => {
   const site = await openAtDevicePosition(page);
   await site.map.drawPoints(createSquare(10));
 
-  const liftFinger = await site.map.startDrag([-5, 5], [-10, 5]);
+  const endDrag = await site.map.startDrag([-5, 5], [-10, 5]);
   await expect(site.area).toHaveText(/^12\d\sm²$/);
-  await liftFinger();
+  await endDrag();
 
   await expect(site.map.edgeLabels.first()).toHaveText('15 m');
   await expect(site.map.pointHandles).toHaveCount(4);
@@ -136,8 +136,8 @@ test('the transect pin is placed by a tap and moved by a drag', async ({ page })
   const placedText = await positionText.innerText();
   await expect(site.map.pin).toBeVisible();
 
-  const liftFinger = await site.map.startDrag([5, 1.5], [-10, 1.5]);
-  await liftFinger();
+  const endDrag = await site.map.startDrag([5, 1.5], [-10, 1.5]);
+  await endDrag();
 
   await expect(positionText).not.toHaveText(placedText);
 });
@@ -149,8 +149,8 @@ test('panning the map does not scroll the form', async ({ page }) => {
   const fieldBox = await site.getField('Site name').boundingBox();
   const handleBox = await site.map.pointHandles.boundingBox();
 
-  const liftFinger = await site.map.startDrag([-8, -7], [-8, 2]);
-  await liftFinger();
+  const endDrag = await site.map.startDrag([-8, -7], [-8, 2]);
+  await endDrag();
 
   await expect.poll(() => site.map.pointHandles.boundingBox()).not.toEqual(handleBox);
   expect(await site.getField('Site name').boundingBox()).toEqual(fieldBox);

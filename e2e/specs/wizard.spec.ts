@@ -78,7 +78,7 @@ test('counts 58 items of five types in 15 taps, without scrolling', async ({ pag
     return counts;
   });
 
-  await wizard.debris.countTypicalHaul();
+  await wizard.debris.enterSampleCounts();
 
   await expect(wizard.debris.summary).toContainText('58 items');
   const { tapCount, scrollCount } = await eventCounts.jsonValue();

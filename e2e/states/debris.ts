@@ -17,7 +17,7 @@ test('debris catalogue', async ({ page }) => {
   await captureState(page, 'debris-nothing-counted');
 
   await debris.selectFilter('Most found');
-  await debris.countTypicalHaul();
+  await debris.enterSampleCounts();
   await debris.setWeight('6.4');
   await captureState(page, 'debris-most-found');
 

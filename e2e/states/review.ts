@@ -32,7 +32,7 @@ test('review with errors and warnings', async ({ page }) => {
 test('review and Submit', async ({ page, context }) => {
   await wizard.fillUntilWildlife();
   await wizard.tapBack();
-  await wizard.debris.countTypicalHaul();
+  await wizard.debris.enterSampleCounts();
   await wizard.debris.setWeight('6.4');
   await wizard.goToStep('review');
   await context.setOffline(true);

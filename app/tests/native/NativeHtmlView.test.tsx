@@ -37,7 +37,7 @@ it('posts a message unchanged, as data', () => {
   expect(mockPostMessage).toHaveBeenCalledWith('");alert(1)//');
 });
 
-it('passes on the text of a page message', () => {
+it('forwards the text of a page message', () => {
   const { webView, onMessage } = renderHtmlView();
 
   fireEvent(webView, 'message', { nativeEvent: { data: '{"type":"started"}' } });
@@ -60,7 +60,7 @@ it.each([
 it.each([
   ['about:blank', true],
   ['https://example.org/', false],
-])('answers a navigation to %s with %s', (url, isAllowed) => {
+])('responds to a navigation request for %s with %s', (url, isAllowed) => {
   const { webView } = renderHtmlView();
 
   expect(webView.props.onShouldStartLoadWithRequest({ url })).toBe(isAllowed);

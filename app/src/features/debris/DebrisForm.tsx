@@ -22,7 +22,7 @@ export function DebrisForm(): ReactNode {
   const isSearching = query !== '';
   useTargetField(['counts'], () => setSearchText(''));
 
-  // The chips reappear scrolled to their start, where only the first filter is sure to be seen.
+  // FilterChips remounts at scroll offset 0, where only the first filter is always visible.
   function handleSearchChange(text: string): void {
     setSearchText(text);
     setFilter('mostFound');

@@ -13,7 +13,7 @@ export const DIVE_FIELDS = [
 ] as const;
 export type DiveField = (typeof DIVE_FIELDS)[number];
 
-/** Returns a function that words a dive field's error for display beside the field. */
+/** Returns a function that formats a dive field's error for display beside the field. */
 export function useDiveErrorMessage(): (error: NonNullable<DiveErrors[DiveField]>) => string {
   const { t } = useTranslation();
   const getNumberErrorMessage = useNumberErrorMessage();

@@ -4,7 +4,7 @@ import type { NumberError, NumberRange } from '../../models/input/numberInput';
 import { formatInputNumber } from '../../models/input/parseNumber';
 import { convertFromSi, getUnitSymbol } from '../../models/units';
 
-/** Returns a function that words a NumberError for display beside its field. */
+/** Returns a function that formats a NumberError for display beside its field. */
 export function useNumberErrorMessage(): (error: NumberError) => string {
   const { t } = useTranslation();
   const { decimalSeparator, units, formatNumber } = useLocale();

@@ -16,7 +16,7 @@ interface MapPreviewProps extends Pick<MapViewProps, 'overlay' | 'cameraTarget' 
   subtitle?: string;
 }
 
-/** A map that takes no gesture, so that its page scrolls. A tap opens it full screen. */
+/** A map that ignores gestures, so that its parent scrolls. A tap opens it full screen. */
 export function MapPreview({
   title,
   subtitle,

@@ -23,7 +23,7 @@ interface MapPage {
   handleFailure: () => void;
 }
 
-/** Loads the map page, serves its tile reads, and passes its gestures on. */
+/** Loads the map page, serves its tile reads, and forwards its gestures to onGesture. */
 export function useMapPage(onGesture?: (message: GestureMessage) => void): MapPage {
   const { mapAssets } = useAdapters();
   const htmlViewRef = useRef<HtmlViewHandle>(null);

@@ -5,7 +5,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSurveyStorageState } from '../../hooks/useSurveyStorageState';
 import { FooterMessage } from '../wizard/FooterMessage';
 
-/** Says why Submit was blocked, or what it does while there is no connection. */
+/** The footer message for a blocked Submit, or for the offline state. */
 export function SubmitMessage({ blockingErrorCount }: { blockingErrorCount: number }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

@@ -19,7 +19,7 @@ function listStepErrors(step: WizardStep, messages: MessagesByField): ReviewIssu
   );
 }
 
-/** The draft's errors in form order, each worded so that it names its field. */
+/** The draft's errors in form order, each with a message that names its field. */
 export function useReviewErrors(): ReviewIssue[] {
   const { t } = useTranslation();
   const getSiteErrorMessages = useSiteErrorMessages();

@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { useAdapters } from '../../hooks/useAdapters';
 import type { DeviceLocation } from './useDeviceLocation';
 
-/** Explains why "Go to my position" has not moved the map. */
+/** The status of a position request by the user, until it succeeds. */
 export function LocationNotice({ location }: { location: DeviceLocation }): ReactNode {
   const { t } = useTranslation();
   const { system } = useAdapters();

@@ -53,7 +53,7 @@ function PolygonButtons({ editor }: { editor: SiteEditor }): ReactNode {
   );
 }
 
-/** Says what a tap on the map does now, beside the buttons that edit the polygon. */
+/** The hint for the next map tap, beside the buttons that edit the polygon. */
 export function MapToolbar({ editor }: { editor: SiteEditor }): ReactNode {
   const { t } = useTranslation();
   const isCompact = useIsCompactLayout();

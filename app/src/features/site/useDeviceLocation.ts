@@ -13,7 +13,7 @@ export interface DeviceLocation {
   requestPosition: () => void;
 }
 
-/** Requests the device's position on mount. One that arrives after the timeout still counts. */
+/** Requests the device's position on mount. A result after the timeout is still applied. */
 export function useDeviceLocation(onLocate: (device: DeviceMarker) => void): DeviceLocation {
   const { location } = useAdapters();
   const [status, setStatus] = useState<DeviceLocation['status']>('locating');

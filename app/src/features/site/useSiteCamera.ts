@@ -41,7 +41,7 @@ function createSiteTarget(site: SiteDraft): CameraTarget | null {
     : createBoundsTarget([position], SITE_ZOOM);
 }
 
-/** Decides where the Site step's map looks. */
+/** Holds the camera target of the Site step's map. */
 export function useSiteCamera(site: SiteDraft): SiteCamera {
   const [target, setTarget] = useState(() => createSiteTarget(site) ?? WORLD_TARGET);
   const [isZoomedOut, setIsZoomedOut] = useState(target === WORLD_TARGET);

@@ -6,7 +6,7 @@ import { useNumberErrorMessage } from '../forms/useNumberErrorMessage';
 
 export type SiteErrorMessages = Partial<Record<SiteField, string>>;
 
-/** Returns a function that words each of a site's errors, in form order. */
+/** Returns a function that formats each of a site's errors, in form order. */
 export function useSiteErrorMessages(): (errors: SiteErrors) => SiteErrorMessages {
   const { t } = useTranslation();
   const { formatQuantity } = useLocale();

@@ -23,7 +23,7 @@ export function SpeciesResults({
   onKeepTypedText,
 }: SpeciesResultsProps): ReactNode {
   const { t } = useTranslation();
-  const { localTaxa, furtherTaxa, serverStatus } = useTaxonSearch(typedText);
+  const { localTaxa, remoteTaxa, serverStatus } = useTaxonSearch(typedText);
   const name = typedText.trim();
 
   function renderTaxon(taxon: Taxon): ReactNode {
@@ -53,7 +53,7 @@ export function SpeciesResults({
             onPress={onKeepTypedText}
           />
         )}
-        {furtherTaxa.map(renderTaxon)}
+        {remoteTaxa.map(renderTaxon)}
       </View>
       {serverStatus === 'searching' && (
         <Skeleton label={t('wildlife.search.searching')}>

@@ -15,17 +15,17 @@ const SEARCH_TIMEOUT_MS = 8_000;
 interface TaxonSearch {
   localTaxa: Taxon[];
   /** The server's matches that are not among localTaxa. */
-  furtherTaxa: Taxon[];
+  remoteTaxa: Taxon[];
   serverStatus: 'done' | 'searching' | 'unreachable';
 }
 
-/** Shortlist matches come at once, and the server's follow below them, so that no row moves. */
+/** localTaxa is synchronous; remoteTaxa is listed after it, so that a response moves no row. */
 export function useTaxonSearch(typedText: string): TaxonSearch {
   const { t } = useTranslation();
   const { api } = useServices();
   const isOnline = useIsOnline();
   const query = typedText.trim();
-  const hasTypingPaused = useDebouncedValue(query, DEBOUNCE_DELAY_MS) === query;
+  const isDebounceElapsed = useDebouncedValue(query, DEBOUNCE_DELAY_MS) === query;
 
   const shortlistEntries = useMemo(
     () =>
@@ -45,18 +45,18 @@ export function useTaxonSearch(typedText: string): TaxonSearch {
         timeoutMs: SEARCH_TIMEOUT_MS,
         schema: taxonListSchema,
       }),
-    enabled: query !== '' && hasTypingPaused && isOnline,
+    enabled: query !== '' && isDebounceElapsed && isOnline,
     staleTime: Infinity,
   });
 
-  if (query === '') return { localTaxa: SUGGESTED_TAXA, furtherTaxa: [], serverStatus: 'done' };
+  if (query === '') return { localTaxa: SUGGESTED_TAXA, remoteTaxa: [], serverStatus: 'done' };
 
   const localTaxa = searchEntries(shortlistEntries, query);
   if (!serverTaxa) {
     const serverStatus = isError || !isOnline ? 'unreachable' : 'searching';
-    return { localTaxa, furtherTaxa: [], serverStatus };
+    return { localTaxa, remoteTaxa: [], serverStatus };
   }
   const localIds = new Set(localTaxa.map(({ id }) => id));
-  const furtherTaxa = serverTaxa.filter(({ id }) => !localIds.has(id));
-  return { localTaxa, furtherTaxa, serverStatus: 'done' };
+  const remoteTaxa = serverTaxa.filter(({ id }) => !localIds.has(id));
+  return { localTaxa, remoteTaxa, serverStatus: 'done' };
 }

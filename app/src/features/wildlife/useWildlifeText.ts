@@ -4,7 +4,7 @@ import type { WildlifeRecord } from '../../types/api';
 import { useCatalog } from '../catalog/useCatalog';
 import { getSpeciesName } from './getSpeciesName';
 
-/** Returns a function that words a record as "1 × Green turtle" and "Entangled · Fishing line". */
+/** Returns a function that formats a record as "1 × Green turtle" and "Entangled · Fishing line". */
 export function useWildlifeText(): (record: WildlifeRecord) => { title: string; subtitle: string } {
   const { t } = useTranslation();
   const { getItemText } = useCatalog();

@@ -8,7 +8,7 @@ import { countDraftItems } from './debrisCounts';
 import type { DiveDraft, Draft } from './draft';
 import { parseWeight } from './validateDebris';
 
-// Loose bounds that catch a misplaced decimal separator or a wrong unit, and pass a load of tyres.
+// These thresholds detect a misplaced decimal separator or a wrong unit, but allow tyres.
 const MAX_PLAUSIBLE_ITEMS_PER_M2 = 10;
 const MAX_PLAUSIBLE_ITEM_WEIGHT_KG = 20;
 const MIN_PLAUSIBLE_ITEM_WEIGHT_KG = 0.0002;

@@ -1,4 +1,4 @@
-// Dates and times are stored as the text on the diver's watch, so no time zone can shift them.
+// Dates and times are stored as wall-clock strings, so no time zone can shift them.
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');

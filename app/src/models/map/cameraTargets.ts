@@ -29,7 +29,7 @@ export function createBoundsTarget(positions: Position[], maxZoom: number): Came
   return positions.length > 0 ? { kind: 'bounds', positions, maxZoom } : WORLD_TARGET;
 }
 
-/** An unfinished polygon gets room for its remaining points. */
+/** Under 3 points, the zoom is capped at SITE_ZOOM, so that the remaining points fit in view. */
 export function createPolygonTarget(points: Position[]): CameraTarget {
   return createBoundsTarget(points, points.length >= 3 ? MAX_POLYGON_ZOOM : SITE_ZOOM);
 }

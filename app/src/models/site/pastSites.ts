@@ -46,7 +46,7 @@ export function isAtPastSite({ pastSite }: SiteDraft, position: Position): boole
   );
 }
 
-/** A siteId groups the surveys of one place, so it survives a new name but not a new place. */
+/** Returns pastSite's siteId while position is near it, whatever the name; otherwise the new id. */
 export function resolveSiteId(site: SiteDraft, position: Position): string {
   return site.pastSite && isAtPastSite(site, position) ? site.pastSite.siteId : site.siteId;
 }

@@ -81,7 +81,7 @@ describe('free-text items', () => {
     expect(getDraft().debris.otherItems).toMatchObject([KETTLE, { label: 'Umbrella', count: 1 }]);
   });
 
-  it('refuses a label that differs from another only in case', async () => {
+  it('rejects a label that differs from another only in case', async () => {
     const { getDraft } = await renderForm({ otherItems: [KETTLE] });
     pressText('Add something else');
 

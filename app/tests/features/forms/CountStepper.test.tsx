@@ -50,7 +50,7 @@ it('disables Set until a digit is typed', async () => {
   expect(getButton('Set')).toBeDisabled();
 });
 
-it.each(['0', '501', '1000'])('refuses %s and names the range', async (digits) => {
+it.each(['0', '501', '1000'])('rejects %s and names the range', async (digits) => {
   await openKeypad();
 
   pressKeys(...digits);

@@ -45,7 +45,7 @@ it('opens full screen on a tap', async () => {
   expect(screen.getByText('12.0834° N, 68.2837° W')).toBeOnTheScreen();
 });
 
-it('answers a tile read with that range in base64', async () => {
+it('responds to a tile read with that range in base64', async () => {
   const { adapters, sendMessages, listMessages } = await renderMap();
   adapters.mapAssets.tileArchive = Uint8Array.of(9, 0, 128, 255, 9);
 
@@ -103,7 +103,7 @@ async function renderMapUntilTimeout() {
   return adapters.htmlView;
 }
 
-it('says so when the page has not rendered after 20 s', async () => {
+it('shows a timeout message when the page has not rendered after 20 s', async () => {
   await renderMapUntilTimeout();
 
   expect(screen.getByText('The map is slow to open.')).toBeOnTheScreen();

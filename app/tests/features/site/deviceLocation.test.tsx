@@ -40,7 +40,7 @@ it('does not change the draft when the position arrives', async () => {
   expect(getSite()).toBe(untouchedSite);
 });
 
-it('takes points while the position never arrives', async () => {
+it('accepts points while the position request is pending', async () => {
   const { addPoints, getSite } = await renderWhileLocating();
 
   await addPoints([BONAIRE]);
@@ -68,7 +68,7 @@ it('keeps the view on the site of a resumed draft', async () => {
   ]);
 });
 
-it('stops waiting for the position after 15 s', async () => {
+it('times out the position request after 15 s', async () => {
   await renderWhileLocating();
   jest.useFakeTimers();
   await pressLocateButton();

@@ -7,7 +7,7 @@ import { buildSubmittedRecord, buildSurveyRequest } from '../../support/surveyFa
 describe('entry by hand', () => {
   beforeEach(() => renderSiteStep({ site: buildSiteDraft({ geometryType: 'manual' }) }));
 
-  it('takes 16.8° S, 179.9° W without a minus key', async () => {
+  it('accepts 16.8° S, 179.9° W without a minus key', async () => {
     await userEvent.type(screen.getByLabelText('Latitude'), '16.8');
     fireEvent.press(screen.getByText('S'));
     await userEvent.type(screen.getByLabelText('Longitude'), '179.9');
@@ -22,7 +22,7 @@ describe('entry by hand', () => {
     expect(screen.getByText('12.0834° N, 68.2837° W')).toBeOnTheScreen();
   });
 
-  it('splits a typed pair only when the field is left', async () => {
+  it('splits a typed pair only on blur', async () => {
     await userEvent.type(screen.getByLabelText('Latitude'), '12.0834, -68.2837');
 
     expect(screen.getByText('12.0834° N, 68.2837° W')).toBeOnTheScreen();
@@ -37,7 +37,7 @@ describe('entry by hand', () => {
     expect(screen.getByText('8.2700° S, 115.5900° E')).toBeOnTheScreen();
   });
 
-  it('says why a coordinate is refused', () => {
+  it('shows the range error for swapped coordinates', () => {
     fireEvent.changeText(screen.getByLabelText('Latitude'), '99.8156, 10.1185');
 
     expect(screen.getByText(/Latitude goes up to 90°/)).toBeOnTheScreen();

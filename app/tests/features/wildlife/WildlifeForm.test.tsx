@@ -72,7 +72,7 @@ describe('adding an animal', () => {
     ]);
   });
 
-  it('says that the full list is unavailable when the server fails', async () => {
+  it('shows a notice when the taxon request fails', async () => {
     const { server } = await openAnimalSheet();
     server.addFault({ kind: 'serverError' });
 

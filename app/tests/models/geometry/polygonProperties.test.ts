@@ -46,7 +46,7 @@ it('measures a rectangle anywhere as its width times its height', () => {
   );
 });
 
-it('gives the same area in either winding', () => {
+it('returns the same area in either winding', () => {
   fc.assert(
     fc.property(simplePolygonArbitrary, (points) => {
       const reversedPoints = [...points].reverse();
@@ -55,7 +55,7 @@ it('gives the same area in either winding', () => {
   );
 });
 
-it('gives the same area from any starting point', () => {
+it('returns the same area from any starting point', () => {
   fc.assert(
     fc.property(simplePolygonArbitrary, fc.nat(30), (points, startIndex) => {
       const rotatedPoints = [...points.slice(startIndex), ...points.slice(0, startIndex)];

@@ -10,7 +10,7 @@ it.each([
   expect(normalizePosition({ lat: 1, lng })).toEqual({ lat: 1, lng: expectedLng });
 });
 
-it('measures the short way across the antimeridian', () => {
+it('measures the shorter distance across the antimeridian', () => {
   expect(calculateDistanceM({ lat: 0, lng: 179.5 }, { lat: 0, lng: -179.5 })).toBeCloseTo(
     111_195,
     0,

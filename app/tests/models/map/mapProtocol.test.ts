@@ -7,7 +7,7 @@ it.each([
   ['a missing longitude', '{"type":"pointAdded","position":{"lat":1,"lng":null}}'],
   ['a negative offset', '{"type":"readTileBytes","requestId":0,"offset":-1,"length":1}'],
   ['an oversized read', '{"type":"readTileBytes","requestId":0,"offset":0,"length":1000001}'],
-])('refuses a page message with %s', (_description, text) => {
+])('rejects a page message with %s', (_description, text) => {
   expect(parsePageMessage(text)).toBeNull();
 });
 

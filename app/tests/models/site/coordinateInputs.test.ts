@@ -84,7 +84,7 @@ describe('one coordinate', () => {
     ['90.1', 'degreesOutOfRange'],
     ['68.2 W', 'wrongAxis'],
     ['-12 N', 'conflictingSign'],
-  ])('refuses the latitude %j as %s', (text, error) => {
+  ])('rejects the latitude %j as %s', (text, error) => {
     expect(parseCoordinateInput({ text, hemisphere: 'N' }, 'latitude')).toEqual({
       ok: false,
       error,
