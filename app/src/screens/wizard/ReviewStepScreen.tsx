@@ -1,8 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { PhotosCard } from '../../features/photos/PhotosCard';
 import { IssueList } from '../../features/review/IssueList';
+import { SubmitButton } from '../../features/review/SubmitButton';
 import { SubmitMessage } from '../../features/review/SubmitMessage';
 import { SummaryCard } from '../../features/review/SummaryCard';
 import { useReviewErrors } from '../../features/review/useReviewErrors';
@@ -12,7 +11,6 @@ import { StepScrollView } from '../../features/wizard/StepScrollView';
 import { useOpenConfirmation } from '../../features/wizard/useStepNavigation';
 
 export function ReviewStepScreen(): ReactNode {
-  const { t } = useTranslation();
   const errors = useReviewErrors();
   const openConfirmation = useOpenConfirmation();
   const { isSubmitting, isQueued, blockedSubmitCount, submitDraft } = useSubmitDraft();
@@ -24,7 +22,7 @@ export function ReviewStepScreen(): ReactNode {
   const footer = (
     <>
       <SubmitMessage blockingErrorCount={blockedSubmitCount > 0 ? errors.length : 0} />
-      <Button label={t('review.submit')} isLoading={isSubmitting} onPress={submitDraft} />
+      <SubmitButton isSubmitting={isSubmitting} onSubmit={submitDraft} />
     </>
   );
   return (

@@ -1,11 +1,19 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DOUBLE_TAP_TIMEOUT_MS } from '../../../src/features/review/SubmitButton';
 import type { Draft } from '../../../src/models/draft/draft';
-import { pressControl, renderWizardRoutes } from '../../support/renderWizardRoutes';
+import {
+  doublePressControl,
+  pressControl,
+  renderWizardRoutes,
+} from '../../support/renderWizardRoutes';
 import { buildDraft, buildDraftRecord } from '../../support/surveyFactories';
 
-async function openReview(overrides: Partial<Draft> = {}) {
+async function openReview(overrides: Partial<Draft> = {}, elapsedMs = DOUBLE_TAP_TIMEOUT_MS) {
   const wizard = await renderWizardRoutes(buildDraftRecord({ draft: buildDraft(overrides) }));
+  jest.useFakeTimers();
   await pressControl('Edit survey');
+  await act(() => jest.advanceTimersByTimeAsync(elapsedMs));
+  jest.useRealTimers();
   return wizard;
 }
 
@@ -54,27 +62,40 @@ it('submits despite a warning', async () => {
   expect(getRecord()?.status).toBe('queued');
 });
 
-it('confirms a Submit with the item total and a haptic', async () => {
-  const { adapters } = await openReview();
+it('confirms a Submit with the item total', async () => {
+  await openReview();
 
   await pressControl('Submit');
   await waitForConfirmation();
 
   expect(screen.getByText('12 items out of the ocean')).toBeOnTheScreen();
+});
+
+it('plays the success haptic on Submit', async () => {
+  const { adapters } = await openReview();
+
+  await pressControl('Submit');
+  await waitForConfirmation();
+
   expect(adapters.haptics.playedKinds).toEqual(['success']);
 });
 
 it('queues one revision on a double tap', async () => {
   const { getRecord } = await openReview();
-  const submitButton = screen.getByText('Submit');
 
-  await act(async () => {
-    fireEvent.press(submitButton);
-    fireEvent.press(submitButton);
-  });
+  await doublePressControl('Submit');
   await waitForConfirmation();
 
   expect(getRecord()).toMatchObject({ status: 'queued', survey: { revision: 1 } });
+});
+
+it('ignores Submit 200 ms after the review appears', async () => {
+  const { services } = await openReview({}, 200);
+  const submitSurvey = jest.spyOn(services.surveys, 'submitSurvey');
+
+  await pressControl('Submit');
+
+  expect(submitSurvey).not.toHaveBeenCalled();
 });
 
 it('shows a storage error and keeps the form', async () => {
