@@ -18,7 +18,7 @@ async function renderWhileLocating(site?: SiteDraft) {
 const pressLocateButton = () =>
   act(async () => fireEvent.press(screen.getByLabelText('Go to my position')));
 
-it('moves to the position and shows its accuracy', async () => {
+it('moves the camera to the position', async () => {
   const { deliverPosition, listMessages } = await renderWhileLocating();
 
   await deliverPosition();
@@ -26,6 +26,13 @@ it('moves to the position and shows its accuracy', async () => {
   expect(listMessages('moveCamera').at(-1)).toMatchObject({
     target: { kind: 'bounds', maxZoom: 18 },
   });
+});
+
+it('shows the position with its accuracy', async () => {
+  const { deliverPosition, listMessages } = await renderWhileLocating();
+
+  await deliverPosition();
+
   expect(listMessages('setOverlay').at(-1)).toMatchObject({
     overlay: { device: { position: KOH_TAO, accuracyM: 8 } },
   });
