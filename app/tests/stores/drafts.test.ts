@@ -107,7 +107,8 @@ describe.each(['fileStore', 'keyValueStore'] as const)('when the %s is full', (s
     const statusAfterSubmit = getStatus(phone, draft.id);
     await phone.restartApp();
 
-    expect([statusAfterSubmit, getStatus(phone, draft.id)]).toEqual(['draft', 'draft']);
+    expect(statusAfterSubmit).toBe('draft');
+    expect(getStatus(phone, draft.id)).toBe('draft');
   });
 
   it('still sends a survey that was Queued before', async () => {

@@ -6,7 +6,9 @@ import type { CreateClient } from './contractClient';
 
 export function definePhotoContract(createClient: CreateClient) {
   async function putSurveyWithPhotoId() {
-    const [client, id, photoId] = [await createClient(), randomUUID(), randomUUID()];
+    const client = await createClient();
+    const id = randomUUID();
+    const photoId = randomUUID();
     return { client, id, photoId, survey: await client.putSurvey(id, { photoIds: [photoId] }) };
   }
 

@@ -5,7 +5,8 @@ import type { CreateClient } from './contractClient';
 
 export function defineSurveyContract(createClient: CreateClient) {
   it('counts five concurrent PUTs of one survey once', async () => {
-    const [client, id] = [await createClient(), randomUUID()];
+    const client = await createClient();
+    const id = randomUUID();
 
     await Promise.all(Array.from({ length: 5 }, () => client.putSurvey(id)));
 
@@ -19,7 +20,8 @@ export function defineSurveyContract(createClient: CreateClient) {
     [3, 40],
   ]) {
     it(`holds ${expectedCount} items after revision ${revision} follows revision 2`, async () => {
-      const [client, id] = [await createClient(), randomUUID()];
+      const client = await createClient();
+      const id = randomUUID();
       await client.putSurvey(id, { revision: 2, itemCount: 12 });
 
       await client.putSurvey(id, { revision, itemCount: 40 });
@@ -39,7 +41,8 @@ export function defineSurveyContract(createClient: CreateClient) {
   });
 
   it('answers 410 to a PUT after a DELETE, even of an unknown id', async () => {
-    const [client, id] = [await createClient(), randomUUID()];
+    const client = await createClient();
+    const id = randomUUID();
 
     await client.deleteSurvey(id);
 

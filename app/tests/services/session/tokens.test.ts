@@ -25,7 +25,8 @@ it('refreshes once when the access token expires between two photos', async () =
   await waitForIdleSync(phone);
 
   expect(listRoutes(phone, 'POST /auth')).toEqual(['POST /auth/refresh']);
-  expect([getStatus(phone, id), getSessionStatus(phone)]).toEqual(['submitted', 'signedIn']);
+  expect(getStatus(phone, id)).toBe('submitted');
+  expect(getSessionStatus(phone)).toBe('signedIn');
 });
 
 it.each(['lostResponse', 'serverError', 'captivePortal'] as const)(
@@ -87,7 +88,8 @@ describe('when the refresh is refused', () => {
   it('expires the session and returns the survey to Queued', async () => {
     const { phone, id } = await submitWithRevokedSession();
 
-    expect([getSessionStatus(phone), getStatus(phone, id)]).toEqual(['expired', 'queued']);
+    expect(getSessionStatus(phone)).toBe('expired');
+    expect(getStatus(phone, id)).toBe('queued');
   });
 
   it('sends no further request, even after a restart', async () => {

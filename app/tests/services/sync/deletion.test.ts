@@ -23,7 +23,8 @@ it('keeps a survey deleted offline hidden after a restart, and lowers the totals
   const recordAfterRestart = getRecord(phone, id);
   await setOnline(phone, true);
 
-  expect([recordAfterRestart, getRecord(phone, id)]).toEqual([undefined, undefined]);
+  expect(recordAfterRestart).toBeUndefined();
+  expect(getRecord(phone, id)).toBeUndefined();
   expect(await fetchGlobalTotals(phone)).toEqual({ surveys: 0, items: 0, kg: 0 });
 });
 

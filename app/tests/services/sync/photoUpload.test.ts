@@ -57,7 +57,8 @@ it('starts a third photo only once one of the first two has been sent in full', 
   requests.forEach((request) => request.onProgress(100, 100));
   await waitForHeldRequests(phone, 3);
 
-  expect([initialRequestCount, requests.length]).toEqual([2, 3]);
+  expect(initialRequestCount).toBe(2);
+  expect(requests.length).toBe(3);
 });
 
 it("sends the next survey during the previous survey's last photo", async () => {

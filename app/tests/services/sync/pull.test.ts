@@ -31,7 +31,8 @@ it('completes a restore of 200 surveys on the run after page 2 failed', async ()
   const countAfterFailure = getSurveysState(newPhone).records.length;
   await advanceTime(newPhone, 30_000);
 
-  expect([countAfterFailure, getSurveysState(newPhone).records.length]).toEqual([100, 200]);
+  expect(countAfterFailure).toBe(100);
+  expect(getSurveysState(newPhone).records.length).toBe(200);
   expect(server.listSurveys()).toHaveLength(200);
 });
 

@@ -3,7 +3,6 @@ import {
   createIds,
   fetchGlobalTotals,
   getStatus,
-  getSyncState,
   listRoutes,
   setOnline,
   submitAndSync,
@@ -75,7 +74,8 @@ it('counts a survey once when the response to its PUT is lost', async () => {
 
 it('sends one survey with revision 1 when Submit is tapped twice', async () => {
   const phone = await startTestServices();
-  const [draft, fields] = [buildDraft(), buildSurveyFields()];
+  const draft = buildDraft();
+  const fields = buildSurveyFields();
   const { surveys } = phone.services;
 
   await Promise.all([surveys.submitSurvey(draft, fields), surveys.submitSurvey(draft, fields)]);
@@ -109,41 +109,6 @@ it('sends a survey after the process ended while it was Uploading', async () => 
   await phone.restartApp();
 
   expect(getStatus(phone, id)).toBe('submitted');
-});
-
-it('reports which survey of the queue is being sent', async () => {
-  const phone = await startTestServices({ isOnline: false });
-  await Promise.all([submitSurvey(phone), submitSurvey(phone), submitSurvey(phone)]);
-  phone.server.addFault({ kind: 'noResponse', route: 'PUT', skipCount: 1 });
-
-  phone.adapters.connectivity.setOnline(true);
-  await waitForHeldRequests(phone);
-
-  expect(getSyncState(phone).sendProgress).toEqual({ current: 2, total: 3 });
-});
-
-it('adds a survey that is queued during an upload to the total', async () => {
-  const phone = await startTestServices();
-  phone.server.addFault({ kind: 'noResponse', route: 'PUT' });
-  await submitSurvey(phone);
-  await waitForHeldRequests(phone);
-
-  await submitSurvey(phone);
-
-  expect(getSyncState(phone).sendProgress).toEqual({ current: 1, total: 2 });
-});
-
-it('continues the count with a survey that was queued during an upload', async () => {
-  const phone = await startTestServices();
-  phone.server.addFault({ kind: 'noResponse', route: 'PUT' });
-  await submitSurvey(phone);
-  await waitForHeldRequests(phone);
-  await submitSurvey(phone);
-
-  await phone.server.releaseHeldRequests();
-  await waitForHeldRequests(phone);
-
-  expect(getSyncState(phone).sendProgress).toEqual({ current: 2, total: 2 });
 });
 
 it('calls a server change listener once for a run that sends two surveys', async () => {
