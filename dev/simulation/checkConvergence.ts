@@ -67,6 +67,7 @@ async function checkAccount(simulation: Simulation, email: string): Promise<void
     while (phone.records[0]?.status === 'draft') await submitSurvey(phone, simulation);
     await phone.services.sync.requestSync();
   }
+
   const { accessToken, profile } = await signInByEmail(server.url, email);
   const api = createDirectClient(server.url, accessToken);
   const surveys = listExpectedSurveys(model).filter(({ ownerId }) => ownerId === profile.id);
@@ -82,9 +83,11 @@ async function checkAccount(simulation: Simulation, email: string): Promise<void
       assert.deepEqual(await fetchPhoto(api, id, photoId), buildJpeg(photoId));
     }
   }
+
   await checkTombstones(api, model, profile.id);
   const { userTotals } = await api.sendRequest((client) => client.GET('/impact'));
   assert.deepEqual([userTotals.surveys, userTotals.items], sumExpectedTotals(surveys));
+
   for (const phone of phones) {
     await phone.services.sync.requestSync();
     const phoneLines = phone.records.map((record) =>

@@ -56,8 +56,10 @@ async function runStep(simulation: Simulation): Promise<void> {
     // A full phone refuses Submit and Delete, and the model then records neither.
     if (!phone.adapters.fileStore.isFull) throw error;
   }
+
   await phone.waitUntilLoaded();
   checkVisibleRecords(phone, model);
+
   // The sync advances by a few requests only, so that the next command interrupts it.
   const requestCount = phone.proxy.requests.length + random.getInteger(6);
   await waitUntil(() => phone.isIdleOrBlocked || phone.proxy.requests.length >= requestCount);
@@ -85,18 +87,21 @@ export async function runSimulation(
     otherFaults: [],
   };
   const { phones, model, otherFaults } = simulation;
+
   try {
-    const { globalTotals: before } = await api.sendRequest((client) => client.GET('/impact'));
+    const { globalTotals: initial } = await api.sendRequest((client) => client.GET('/impact'));
     for (let step = 0; step < stepCount; step += 1) await runStep(simulation);
+
     await checkConvergence(simulation);
-    const { globalTotals: after } = await api.sendRequest((client) => client.GET('/impact'));
+    const { globalTotals: final } = await api.sendRequest((client) => client.GET('/impact'));
     assert.deepEqual(
-      [after.surveys - before.surveys, after.items - before.items],
+      [final.surveys - initial.surveys, final.items - initial.items],
       sumExpectedTotals(listExpectedSurveys(model)),
     );
   } finally {
     await Promise.all(phones.map((phone) => phone.stopPhone()));
   }
+
   return {
     requestFaults: phones.flatMap((phone) => phone.proxy.injectedFaults),
     otherFaults,

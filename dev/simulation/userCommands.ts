@@ -19,10 +19,12 @@ export const submitSurvey: Command = async (phone, { model, random }) => {
   const photoIds = [...keptPhotoIds, ...newPhotoIds];
   const draft = { ...(openDraft ?? buildDraft()), photoIds };
   const itemCount = 1 + random.getInteger(500);
+
   for (const photoId of newPhotoIds) {
     const path = getPhotoPath(ownerId, draft.id, photoId);
     await phone.adapters.fileStore.writeFile(path, buildJpeg(photoId));
   }
+
   phone.services.surveys.saveDraft(draft);
   await phone.services.surveys.submitSurvey(draft, buildCurrentSurveyFields(itemCount, photoIds));
   model.submittedSurveys.set(draft.id, { ownerId, itemCount, photoIds });

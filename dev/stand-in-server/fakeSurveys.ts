@@ -118,8 +118,9 @@ export class FakeSurveys {
 
   /** A survey is submitted, and listed from then on, once it has every photo. */
   private recordWrite(entry: SurveyEntry): void {
-    if (convertToSurvey(entry).missingPhotoIds.length === 0)
+    if (convertToSurvey(entry).missingPhotoIds.length === 0) {
       entry.submittedAt ??= new Date().toISOString();
+    }
     if (entry.submittedAt !== null) this.recordChange(entry.ownerId, entry.id, false);
   }
 

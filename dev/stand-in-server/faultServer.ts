@@ -43,8 +43,14 @@ export async function startFaultServer(handleApiRequest: RequestHandler): Promis
   function consumeFault({ route, headers }: ReceivedRequest): FaultKind | null {
     for (const fault of faults) {
       const isApplicable = fault.kind !== 'refusedToken' || headers.has('Authorization');
-      if (!isApplicable || !route.startsWith(fault.route) || fault.skipCount-- > 0) continue;
-      if (--fault.count === 0) faults.delete(fault);
+      if (!isApplicable || !route.startsWith(fault.route)) continue;
+      if (fault.skipCount > 0) {
+        fault.skipCount -= 1;
+        continue;
+      }
+
+      fault.count -= 1;
+      if (fault.count === 0) faults.delete(fault);
       injectedFaults.push(fault.kind);
       return fault.kind;
     }
@@ -59,6 +65,7 @@ export async function startFaultServer(handleApiRequest: RequestHandler): Promis
     const request = await readRequest(message).catch(() => null);
     if (!request) return;
     requests.push(request);
+
     const stub = stubs.find(({ routePrefix }) => request.route.startsWith(routePrefix));
     const handleRequest = stub?.handleRequest ?? handleApiRequest;
     const holdRequest = (): Promise<Response> =>
@@ -66,11 +73,13 @@ export async function startFaultServer(handleApiRequest: RequestHandler): Promis
         const deliverRequest = async (): Promise<void> => resolve(await handleRequest(request));
         heldRequests.push({ serverResponse, deliverRequest });
       });
+
     const faultKind = consumeFault(request);
     const response = faultKind
       ? await FAULT_HANDLERS[faultKind]({ request, handleRequest, holdRequest })
       : await handleRequest(request);
     if (!response) return void serverResponse.destroy();
+
     const body = Buffer.from(await response.arrayBuffer());
     serverResponse.writeHead(response.status, Object.fromEntries(response.headers)).end(body);
   }

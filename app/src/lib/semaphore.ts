@@ -14,10 +14,12 @@ export function createSemaphore(permitCount: number): Semaphore {
   async function acquirePermit(): Promise<ReleasePermit> {
     if (freePermitCount > 0) freePermitCount -= 1;
     else await new Promise<void>((resolve) => waiters.push(resolve));
+
     let isReleased = false;
     return () => {
       if (isReleased) return;
       isReleased = true;
+
       const resumeWaiter = waiters.shift();
       if (resumeWaiter) resumeWaiter();
       else freePermitCount += 1;

@@ -44,10 +44,12 @@ export function createDraftService(surveys: SurveyService): DraftService {
       const record = surveys.getRecord(id);
       const openStore = openStores.get(id);
       if (record && record.status !== 'draft') return false;
+
       if (openStore) {
         openStore.updateDraft(getChanges);
         return true;
       }
+
       if (!record) return false;
       surveys.saveDraft(applyDraftUpdate(record.draft, getChanges));
       void surveys.flushDraft(id);

@@ -93,6 +93,7 @@ export function startLiveUpdates(options: LiveUpdatesOptions): Unsubscribe {
       status === 'signedIn' && connectivityStore.getState().isOnline && appLifecycle.isForeground();
     const ownerId = canConnect ? profile?.id : undefined;
     if (ownerId === connectedOwnerId) return;
+
     closeConnection?.();
     connectedOwnerId = ownerId;
     closeConnection = ownerId === undefined ? undefined : openConnection(options);

@@ -45,6 +45,7 @@ export function createOwnerScope(
   const getAccessToken = createTokenProvider({ ...device, ownerId, signal, onAccountDeleted });
   const connection = { apiUrl, clock, signal, getAccessToken };
   const api = createApiClient(connection);
+
   const storage = createSurveyStorage(adapters, ownerId);
   const surveyStore = createSurveyStore(storage);
   const syncStore = createSyncStore();
@@ -68,6 +69,7 @@ export function createOwnerScope(
       hasServerChange = true;
     },
   };
+
   // Listeners are called once a run, however many surveys it changed.
   const syncLoop = createSyncLoop(syncContext, () => {
     if (!hasServerChange || signal.aborted) return;

@@ -35,13 +35,16 @@ export function createPhotoService(fileStore: FileStore, scopeStore: ScopeStore)
         }),
       { timeoutMs: DOWNLOAD_TIMEOUTS_MS[size] },
     );
+
     // A survey that was deleted during the download must leave no file.
     if (isSurveyRecord(scope.surveyStore.getRecordState(surveyId))) {
       await fileStore.writeFile(path, new Uint8Array(content));
     }
+
     const uri = await fileStore.getFileUri(path);
-    if (uri === null)
+    if (uri === null) {
       throw new Error(`Survey ${surveyId} of photo ${photoId} is not on the device`);
+    }
     return uri;
   }
 
@@ -52,6 +55,7 @@ export function createPhotoService(fileStore: FileStore, scopeStore: ScopeStore)
       const path = size === 'full' ? fullPath : getThumbnailPath(scope.ownerId, surveyId, photoId);
       const uri = (await fileStore.getFileUri(path)) ?? (await fileStore.getFileUri(fullPath));
       if (uri !== null) return uri;
+
       const activeDownload =
         downloadsByPath.get(path) ??
         downloadPermits[size]

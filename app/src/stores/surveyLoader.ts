@@ -51,6 +51,7 @@ export function createSurveyLoader(options: SurveyLoaderOptions): SurveyLoader {
   async function readAllRecords(): Promise<void> {
     const backupIds = await storage.listBackupIds();
     addRecords(await Promise.all(backupIds.map(storage.readBackupRecord)));
+
     newestIds = (await storedNewestIds.readValue()) ?? [];
     addRecords(await storage.readDatabaseRecords(newestIds));
     if (newestIds.length > 0) surveyStore.publishRecords({ isLoading: false });

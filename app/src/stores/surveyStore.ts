@@ -121,9 +121,11 @@ export function createSurveyStore(storage: SurveyStorage): SurveyStore {
       const state = getRecordState(id);
       const nextState = transition(state);
       if (nextState === state) return state;
+
       states.set(id, nextState);
       unsavedIds.add(id);
       void saveLatestState(id);
+
       // An edit within a draft is not published: it would re-render the list behind the wizard.
       if (nextState.status !== state.status) publishRecords();
       return nextState;
@@ -134,6 +136,8 @@ export function createSurveyStore(storage: SurveyStorage): SurveyStore {
         runWithWriteLock(id, () => commitTransition(id, transition)),
       );
       if (commits.length === 0) return;
+
+      // The stored transitions are published even if another one rejects.
       await Promise.allSettled(commits);
       publishRecords();
       await Promise.all(commits);

@@ -37,6 +37,7 @@ export async function sendAuthorizedRequest<Data>(
   sendWithHeaders: (headers: Record<string, string>) => Promise<Data>,
 ): Promise<Data> {
   if (!getAccessToken) return sendWithHeaders({});
+
   const accessToken = await getAccessToken();
   try {
     return await sendWithHeaders({ Authorization: `Bearer ${accessToken}` });
@@ -53,20 +54,15 @@ async function fetchApiResponse(request: Request): Promise<Response> {
 export function createApiClient(connection: ApiConnection): ApiClient {
   const { apiUrl: baseUrl, clock } = connection;
   return {
-    sendRequest: (callEndpoint, options = {}) =>
-      sendAuthorizedRequest(connection, async (headers) => {
-        const parsedResponse = await runWithTimeout(
-          (signal) =>
-            callEndpoint(
-              createClient<paths>({ baseUrl, headers, signal, fetch: fetchApiResponse }),
-            ),
-          {
-            clock,
-            timeoutMs: options.timeoutMs ?? DEFAULT_TIMEOUT_MS,
-            signals: [connection.signal, options.signal],
-          },
-        );
-        return checkResponse(parsedResponse, options.schema);
-      }),
+    sendRequest(callEndpoint, options = {}) {
+      const { timeoutMs = DEFAULT_TIMEOUT_MS, schema } = options;
+      const timeoutOptions = { clock, timeoutMs, signals: [connection.signal, options.signal] };
+
+      return sendAuthorizedRequest(connection, async (headers) => {
+        const runRequest = (signal: AbortSignal): ReturnType<typeof callEndpoint> =>
+          callEndpoint(createClient<paths>({ baseUrl, headers, signal, fetch: fetchApiResponse }));
+        return checkResponse(await runWithTimeout(runRequest, timeoutOptions), schema);
+      });
+    },
   };
 }

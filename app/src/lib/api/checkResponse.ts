@@ -45,10 +45,12 @@ export function checkResponse<Data>(
 ): Data {
   const { response, data } = parsedResponse;
   if (!response.ok) throw createResponseError(parsedResponse);
+
   const isBodyMissing = data === undefined && response.status !== 204;
   if (isBodyMissing || schema?.safeParse(data).success === false) {
     throw new ApiError('invalidResponse', { status: response.status });
   }
+
   // data is undefined only after status 204, for which Data is undefined too.
   return data as Data;
 }

@@ -13,6 +13,7 @@ export async function runWithTimeout<Value>(
   { clock, timeoutMs, signals }: TimeoutOptions,
 ): Promise<Value> {
   if (signals.some((signal) => signal?.aborted)) throw new ApiError('aborted');
+
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   let cancelTimer: CancelTimer | null = clock.startTimer(abortRequest, timeoutMs);

@@ -65,6 +65,7 @@ export function createPhotoImportService(
       store.addProblem(draftId, result);
       throw new Error(`Importing ${sourceUri} into draft ${draftId} failed: ${result}`);
     }
+
     const isAdded = drafts.updateDraft(draftId, ({ photoIds }) => ({
       photoIds: [...photoIds, photoId],
     }));

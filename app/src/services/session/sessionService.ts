@@ -66,14 +66,17 @@ export function createSessionService(
 
   async function replaceSession(signIn: SignIn): Promise<void> {
     await savePendingChanges();
+
     const changeStorage = createProfileChangeStorage(adapters.keyValueStore, signIn.profile.id);
     const pendingChanges = await changeStorage.readValue();
     const profile = { ...signIn.profile, ...pendingChanges };
     const session = { profile, pendingChanges, isExpired: false };
+
     await tokenStorage.queueRevocation();
     await tokenStorage.writeTokens(profile.id, signIn);
     await sessionStore.writeSession(session);
     await changeStorage.removeValue();
+
     await scopeStore.getState().scope?.closeScope();
     openSession(session);
   }
@@ -82,6 +85,7 @@ export function createSessionService(
     await scopeStore.getState().scope?.closeScope();
     sessionStore.publishSession(null);
     scopeStore.setState({ scope: null });
+
     await sessionStore.writeSession(null);
     // After a keychain error, restoreSession queues the revocation later.
     await tokenStorage.queueRevocation().catch(() => undefined);

@@ -34,9 +34,11 @@ export function classifySyncError(error: unknown, photoId: string | null = null)
       retryAfterMs: null,
     };
   }
+
   const { status, code, field, retryAfterMs } = error;
   if (error.kind === 'aborted' || error.kind === 'sessionExpired') return { action: 'requeue' };
   if (error.kind === 'http' && status === 410) return { action: 'remove' };
+
   const kind = error.kind === 'http' ? getHttpErrorKind(status) : error.kind;
   return { action: 'fail', error: { kind, code, field, photoId }, retryAfterMs };
 }

@@ -33,6 +33,7 @@ export function createPhotoUploader(context: SyncContext): PhotoUploader {
 
       async function uploadPhoto(photoId: string, onBodySent: () => void): Promise<void> {
         if (outcomes.length > 0) return;
+
         const path = getPhotoPath(ownerId, id, photoId);
         try {
           if ((await adapters.fileStore.getFileUri(path)) === null) {
@@ -51,11 +52,14 @@ export function createPhotoUploader(context: SyncContext): PhotoUploader {
       for (const photoId of missingPhotoIds) {
         const releaseRequest = await requestPermits.acquirePermit();
         const releaseSending = await sendingPermits.acquirePermit();
-        uploads.push(
-          uploadPhoto(photoId, releaseSending).finally(releaseSending).finally(releaseRequest),
-        );
+        const upload = uploadPhoto(photoId, releaseSending).finally(() => {
+          releaseSending();
+          releaseRequest();
+        });
+        uploads.push(upload);
       }
       onLastPhotoStarted();
+
       await Promise.all(uploads);
       setPhotoProgress(syncStore, id, null);
       return outcomes[0] ?? null;

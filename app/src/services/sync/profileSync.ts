@@ -7,6 +7,7 @@ import type { SyncContext } from './syncContext';
 export async function sendProfileChanges({ api, sessionStore }: SyncContext): Promise<void> {
   const changes = sessionStore.getSession()?.pendingChanges;
   if (!changes) return;
+
   try {
     await api.sendRequest((client) => client.PATCH('/account', { body: changes }), {
       schema: profileSchema,
@@ -15,6 +16,7 @@ export async function sendProfileChanges({ api, sessionStore }: SyncContext): Pr
     // Refused changes are dropped, and the pull restores the server's values.
     if (!hasHttpStatus(error, 400)) throw error;
   }
+
   // An edit during the request replaces the object, and stays pending.
   if (sessionStore.getSession()?.pendingChanges === changes) {
     await sessionStore.updateSession({ pendingChanges: null });

@@ -69,8 +69,10 @@ export function createSyncLoop(context: SyncContext, onRunEnd: () => void): Sync
   function scheduleNextRun(failure: SyncFailure | undefined): void {
     const delays = getScheduledRetries().map((retry) => retry.nextAttemptAt - clock.getTime());
     if (failure) delays.push(getRetryDelayMs(failedRunCount, failure.retryAfterMs));
+
     // Reconnection and sign-in request a run themselves.
     if (delays.length === 0 || !canSendRequests()) return;
+
     const delayMs = Math.max(MIN_TIMER_DELAY_MS, Math.min(MAX_RETRY_DELAY_MS, ...delays));
     cancelTimer = clock.startTimer(() => void requestSync(), delayMs);
   }
@@ -88,6 +90,7 @@ export function createSyncLoop(context: SyncContext, onRunEnd: () => void): Sync
       failedRunCount = failure ? failedRunCount + 1 : 0;
       onRunEnd();
     }
+
     activeLoop = null;
     scheduleNextRun(failure);
     const lastRunError = failure?.error ?? null;
@@ -96,6 +99,7 @@ export function createSyncLoop(context: SyncContext, onRunEnd: () => void): Sync
 
   function requestSync({ skipBackoff } = { skipBackoff: false }): Promise<void> {
     if (!nextRun?.skipBackoff) nextRun = { skipBackoff };
+    // The run starts in a microtask, so that requests made in the same tick share it.
     activeLoop ??= Promise.resolve().then(runLoop);
     if (canSendRequests()) syncStore.setState({ isSyncing: true });
     return activeLoop;
