@@ -24,16 +24,14 @@ interface Coordinate {
 }
 
 const COORDINATE_PATTERN = /^([NSEW]?) ?([+-]?) ?(\d[\d.,°'" ]*?) ?([NSEW]?)$/;
-const DECIMAL_DEGREES = String.raw`(\d{1,3}(?:[.,]\d*)?)`;
-// At most two digits: in "12 05 045", 045 is thousandths of a minute, not 45 seconds.
-const DECIMAL_MINUTES_OR_SECONDS = String.raw`(\d{1,2}(?:[.,]\d*)?)`;
+const DECIMAL = String.raw`(\d{1,3}(?:[.,]\d*)?)`;
 const WHOLE_DEGREES = String.raw`(\d{1,3})(?: ?° ?| )`;
 const WHOLE_MINUTES = String.raw`(\d{1,2})(?: ?' ?| )`;
 // 12.0834°, 12°05.004' and 12°05'00.2"; a space can replace each symbol.
 const ANGLE_PATTERNS = [
-  new RegExp(`^${DECIMAL_DEGREES} ?°?$`),
-  new RegExp(`^${WHOLE_DEGREES}${DECIMAL_MINUTES_OR_SECONDS} ?'?$`),
-  new RegExp(`^${WHOLE_DEGREES}${WHOLE_MINUTES}${DECIMAL_MINUTES_OR_SECONDS} ?"?$`),
+  new RegExp(`^${DECIMAL} ?°?$`),
+  new RegExp(`^${WHOLE_DEGREES}${DECIMAL} ?'?$`),
+  new RegExp(`^${WHOLE_DEGREES}${WHOLE_MINUTES}${DECIMAL} ?"?$`),
 ];
 
 /** Replaces the typographic variants that keyboards and map apps produce. */
@@ -52,7 +50,7 @@ interface CoordinateTokens {
   sign: string;
   letter: string;
   /** Degrees, then any minutes and seconds. */
-  angleParts: number[];
+  angleParts: string[];
 }
 
 /** Returns null unless text has the syntax of exactly one coordinate. */
@@ -63,7 +61,7 @@ export function tokenizeCoordinate(text: string): CoordinateTokens | null {
   if (!angleMatch || (prefix && suffix)) {
     return null;
   }
-  const angleParts = angleMatch.slice(1).map((part) => Number(part.replace(',', '.')));
+  const angleParts = angleMatch.slice(1).map((part) => part.replace(',', '.'));
   return { sign, letter: prefix || suffix, angleParts };
 }
 
@@ -74,7 +72,11 @@ export function parseCoordinate(text: string, axis: Axis): Result<Coordinate, Co
     return { ok: false, error: text.trim() === '' ? 'required' : 'unreadable' };
   }
   const { sign, letter, angleParts } = tokens;
-  const [wholeDegrees = 0, minutes = 0, seconds = 0] = angleParts;
+  // In "12 05 045", 045 is more likely thousandths of a minute than 45 seconds.
+  if (angleParts.slice(1).some((part) => /^\d{3}/.test(part))) {
+    return { ok: false, error: 'unreadable' };
+  }
+  const [wholeDegrees = 0, minutes = 0, seconds = 0] = angleParts.map(Number);
   const [positiveLetter, negativeLetter] = AXES[axis].hemispheres;
   const degrees = wholeDegrees + minutes / 60 + seconds / 3600;
   if (letter && letter !== positiveLetter && letter !== negativeLetter) {

@@ -45,9 +45,12 @@ describe('a pair of coordinates', () => {
     expect(parsePosition("-0°30', -0°15'")).toEqual({ lat: -0.5, lng: -0.25 });
   });
 
-  it.each(['12,0834', '12 05.004', '12 05 68 17', 'Salt Pier', ''])('does not split %j', (text) => {
-    expect(parseCoordinatePair(text)).toBeNull();
-  });
+  it.each(['12,0834', '12 05.004', '12 05 045', '12 05 68 17', 'Salt Pier', ''])(
+    'does not split %j',
+    (text) => {
+      expect(parseCoordinatePair(text)).toBeNull();
+    },
+  );
 
   it.each(['12-05.004', '10.1185 - 99.8156', '10.1185° – 99.8156°'])(
     'does not read the dash in %j as a minus sign',
