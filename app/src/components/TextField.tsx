@@ -43,7 +43,7 @@ export function TextField({
   const setFocusedInput = useContext(SetFocusedInputContext);
   const inputRef = useRef<TextInput>(null);
   const isFocusedOnMount = useAutoFocus(inputRef, autoFocus);
-  useImperativeHandle(ref, () => inputRef.current, []);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
