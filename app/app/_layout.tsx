@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
+import { Fragment, useEffect, type ReactNode } from 'react';
 import { FONT_ASSETS } from '../src/config/fontAssets';
 import { useAdapters } from '../src/hooks/useAdapters';
 import { useSession } from '../src/hooks/useSession';
@@ -31,6 +31,8 @@ export default function RootLayout(): ReactNode {
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
       <Stack
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+        // Another account can sign in over an expired session, which no guard detects.
+        screenLayout={({ children }) => <Fragment key={profile?.id}>{children}</Fragment>}
       >
         <Stack.Protected guard={profile !== null && !needsOnboarding}>
           <Stack.Screen name="(tabs)" />

@@ -1,0 +1,57 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import type { PropsWithChildren } from 'react';
+import { AppProviders } from '../../src/providers/AppProviders';
+import { pressControl } from '../support/renderWizardRoutes';
+import { buildDraftRecord } from '../support/surveyFactories';
+import { startTestServices, type TestServices } from '../support/testServices';
+
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+// StatusBar would pass a fake timer's handle to the real clearImmediate, which hangs Node.
+jest.mock('expo-status-bar', () => ({ StatusBar: () => null }));
+
+function renderApp({ adapters, services }: TestServices, initialUrl: string) {
+  function ProvidersWrapper({ children }: PropsWithChildren) {
+    return (
+      <AppProviders adapters={adapters} services={services}>
+        {children}
+      </AppProviders>
+    );
+  }
+  const app = renderRouter('./app', { initialUrl, wrapper: ProvidersWrapper });
+  // renderRouter installs fake timers, which would stall the services and the stand-in server.
+  jest.useRealTimers();
+  return app;
+}
+
+it('goes back to sign-in from a screen that a link opened without a session', async () => {
+  const app = renderApp(await startTestServices({ isSignedIn: false, isOnline: false }), '/about');
+
+  await pressControl('Back');
+
+  expect(app.getPathname()).toBe('/sign-in');
+});
+
+it('goes to sign-in from an unknown route without a session', async () => {
+  const app = renderApp(await startTestServices({ isSignedIn: false, isOnline: false }), '/absent');
+
+  await pressControl('Back to the start');
+
+  expect(app.getPathname()).toBe('/sign-in');
+});
+
+it("hides the open draft when another account signs in over the owner's session", async () => {
+  const record = buildDraftRecord();
+  const phone = await startTestServices({ records: [record], isOnline: false });
+  await phone.services.session.updateProfile({ displayName: 'Maya' });
+  const otherSignIn = phone.server.createSignIn('other@example.org');
+  const profile = { ...otherSignIn.profile, displayName: 'Other' };
+  renderApp(phone, '/account');
+  act(() => router.push(`/surveys/wizard/${record.id}/review`));
+  await screen.findAllByText(/Salt Pier/);
+
+  await act(() => phone.services.session.acceptSignIn({ ...otherSignIn, profile }));
+
+  expect(screen.queryAllByText(/Salt Pier/, { includeHiddenElements: true }).length).toBe(0);
+});
