@@ -196,3 +196,10 @@ dialog.shell {
     text-align: center;
   }
 }
+
+/* A covered screen keeps its layout, as on a phone. Under the navigator's display: none, FlashList
+   measures each row as 0 px high, and so renders all of them. */
+[style*='display: none']:has([data-testid='survey-list']) {
+  display: flex !important;
+  visibility: hidden;
+}
