@@ -59,6 +59,7 @@ it('starts a new survey from the same site', async () => {
 
   expect(router.push).toHaveBeenLastCalledWith(
     expect.stringContaining(`sourceSurveyId=${record.id}`),
+    { dangerouslySingular: expect.any(Function) },
   );
 });
 
