@@ -1,5 +1,6 @@
 import { convertFromSi, getUnitSymbol, type Quantity } from '../models/units';
 import type { Units } from '../types/api';
+import { memoizeByKey } from './memoizeByKey';
 
 // Wall-clock values are parsed and formatted as UTC, so that no time zone shifts them.
 const DATE_STYLES = {
@@ -29,15 +30,6 @@ export interface Formatters {
   formatTime(time: string): string;
   /** An ISO timestamp or epoch milliseconds, in the device's time zone. */
   formatInstant(instant: string | number, style?: keyof typeof INSTANT_STYLES): string;
-}
-
-function memoizeByKey<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
-  const values = new Map<Key, Value>();
-  return (key) => {
-    const value = values.get(key) ?? createValue(key);
-    values.set(key, value);
-    return value;
-  };
 }
 
 function getFractionDigitCount(value: number, quantity: Quantity): number {
