@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { Fragment, useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -11,6 +11,8 @@ import { useDraft } from '../wizard/useDraft';
 import { ItemRow } from './ItemRow';
 import { OtherItemRow } from './OtherItemRow';
 import { useListedItemTypeIds, type ItemFilter } from './useListedItemTypeIds';
+
+const FIRST_RENDER_ROW_COUNT = 10;
 
 interface ItemListProps {
   filter: ItemFilter;
@@ -35,6 +37,8 @@ export function ItemList({ filter, query }: ItemListProps): ReactNode {
       canListOtherItems({ filter, query }) ? searchOtherItems(debris.otherItems, query) : [],
     ),
   );
+  // Most found grows to every item type, so the rows below the screen render in the background.
+  const maxRowCount = useDeferredValue(Infinity, FIRST_RENDER_ROW_COUNT);
   const rows = [
     ...itemTypeIds.map((id) => <ItemRow key={id} itemTypeId={id} />),
     ...otherItemIds.map((id) => <OtherItemRow key={id} itemId={id} />),
@@ -56,7 +60,7 @@ export function ItemList({ filter, query }: ItemListProps): ReactNode {
   }
   return (
     <Card isFlush className="py-1">
-      {rows.map((row, index) => (
+      {rows.slice(0, maxRowCount).map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider />}
           {row}
