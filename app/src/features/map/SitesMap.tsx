@@ -9,8 +9,10 @@ export function SitesMap({ sites }: Pick<MapOverlay, 'sites'>): ReactNode {
   const { t } = useTranslation();
   const mapProps = useMemo(() => {
     const positions = sites.map((site) => site.position);
+    // The overlay is serialized for the map page, and a site may be a whole survey.
+    const markers = sites.map(({ siteName, position }) => ({ siteName, position }));
     return {
-      overlay: { ...EMPTY_OVERLAY, sites },
+      overlay: { ...EMPTY_OVERLAY, sites: markers },
       cameraTarget: createBoundsTarget(positions, COAST_ZOOM),
     };
   }, [sites]);
