@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
@@ -41,17 +41,39 @@ it('goes to sign-in from an unknown route without a session', async () => {
   expect(app.getPathname()).toBe('/sign-in');
 });
 
-it("hides the open draft when another account signs in over the owner's session", async () => {
+describe('when another account signs in without a sign-out', () => {
   const record = buildDraftRecord();
-  const phone = await startTestServices({ records: [record], isOnline: false });
-  await phone.services.session.updateProfile({ displayName: 'Maya' });
-  const otherSignIn = phone.server.createSignIn('other@example.org');
-  const profile = { ...otherSignIn.profile, displayName: 'Other' };
-  renderApp(phone, '/account');
-  act(() => router.push(`/surveys/wizard/${record.id}/review`));
-  await screen.findAllByText(/Salt Pier/);
 
-  await act(() => phone.services.session.acceptSignIn({ ...otherSignIn, profile }));
+  async function renderSurveysTab() {
+    const phone = await startTestServices({ records: [record], isOnline: false });
+    await phone.services.session.updateProfile({ displayName: 'Maya' });
+    renderApp(phone, '/');
+    return phone;
+  }
 
-  expect(screen.queryAllByText(/Salt Pier/, { includeHiddenElements: true }).length).toBe(0);
+  async function signInOtherAccount({ server, services }: TestServices) {
+    const signIn = server.createSignIn('other@example.org');
+    const profile = { ...signIn.profile, displayName: 'Other' };
+    await act(() => services.session.acceptSignIn({ ...signIn, profile }));
+  }
+
+  it('closes the open draft', async () => {
+    const phone = await renderSurveysTab();
+    act(() => router.push(`/surveys/wizard/${record.id}/review`));
+    await screen.findAllByText(/Salt Pier/);
+
+    await signInOtherAccount(phone);
+
+    expect(screen.queryAllByText(/Salt Pier/, { includeHiddenElements: true }).length).toBe(0);
+  });
+
+  it('clears the search query', async () => {
+    const phone = await renderSurveysTab();
+    await pressControl('Search surveys');
+    fireEvent.changeText(screen.getByLabelText('Search surveys'), 'salt');
+
+    await signInOtherAccount(phone);
+
+    expect(screen.queryByDisplayValue('salt')).not.toBeOnTheScreen();
+  });
 });
