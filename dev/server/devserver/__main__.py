@@ -49,6 +49,8 @@ def main() -> None:
         lifespan="off",
         log_level="warning",
         proxy_headers=False,
+        # Node reuses an idle connection for up to 5 s, which races with the default timeout.
+        timeout_keep_alive=60,
     )
 
 
