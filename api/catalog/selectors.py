@@ -1,17 +1,20 @@
+from typing import Any
+
 from django.contrib.postgres.search import SearchQuery, SearchRank
-from django.db.models import BooleanField, ExpressionWrapper, F, Q, QuerySet
+from django.db.models import BooleanField, ExpressionWrapper, F, Q
 
 from catalog.models import SEARCH_CONFIG, Taxon
 from catalog.spelling import find_spellings, is_known_prefix
 from catalog.text import split_search_words
 
 MAX_RESULT_COUNT = 25
+RESULT_FIELDS = ["id", "common_name", "scientific_name", "taxon_group"]
 
 
-def search_taxa(query: str) -> list[Taxon]:
+def search_taxa(query: str) -> list[dict[str, Any]]:
     """Return ranked matches for query, or the short list when query is empty."""
     if not query:
-        shortlist = _select_taxa().filter(is_shortlisted=True)
+        shortlist = Taxon.objects.values(*RESULT_FIELDS).filter(is_shortlisted=True)
         return list(shortlist.order_by("-is_broad_taxon", "common_name"))
     words = split_search_words(query)
     if not words:
@@ -27,17 +30,13 @@ def find_unknown_taxon_ids(taxon_ids: set[int]) -> set[int]:
     return taxon_ids - set(Taxon.objects.filter(id__in=taxon_ids).values_list("id", flat=True))
 
 
-def _select_taxa() -> QuerySet[Taxon]:
-    return Taxon.objects.only("common_name", "scientific_name", "taxon_group")
-
-
-def _find_taxa(spellings_by_word: list[list[str]]) -> list[Taxon]:
+def _find_taxa(spellings_by_word: list[list[str]]) -> list[dict[str, Any]]:
     """Return the taxa whose names contain, as a prefix, one spelling of every word."""
     prefix_query = _build_search_query(spellings_by_word, suffix=":*")
     whole_word_query = _build_search_query(spellings_by_word, suffix="")
     name = " ".join(spellings[0] for spellings in spellings_by_word)
     has_exact_name = ExpressionWrapper(Q(search_names__contains=[name]), BooleanField())
-    matches = _select_taxa().filter(search_vector=prefix_query)
+    matches = Taxon.objects.values(*RESULT_FIELDS).filter(search_vector=prefix_query)
     ranked_matches = matches.order_by(
         "-is_broad_taxon",
         has_exact_name.desc(),

@@ -38,12 +38,14 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
-    "core.middleware.ReleaseConnectionMiddleware",
     "core.middleware.NoStoreMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    # With a sync-only middleware last, Django runs the whole list on one thread. Otherwise each
+    # hook is a round trip between the event loop and that thread.
+    "core.middleware.ReleaseConnectionMiddleware",
 ]
 
 LOGGING: dict[str, Any] = {
