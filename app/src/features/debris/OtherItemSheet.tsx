@@ -47,7 +47,7 @@ export function OtherItemSheet({ initialItem, onSave, onDismiss }: OtherItemShee
       footer={
         <Button label={t(isNew ? 'debris.otherItem.add' : 'common.save')} onPress={saveItem} />
       }
-      onDismiss={() => onDismiss(item)}
+      onDismiss={isNew || errorCode ? () => onDismiss(item) : saveItem}
     >
       <TextField
         label={t('debris.otherItem.name')}

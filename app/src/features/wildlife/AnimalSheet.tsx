@@ -47,7 +47,8 @@ export function AnimalSheet({
           <Button label={t(isNew ? 'wildlife.form.add' : 'common.save')} onPress={onSave} />
         )
       }
-      onDismiss={onDismiss}
+      // Like the rest of the wizard, an edit is kept without a tap on Save.
+      onDismiss={!isNew && !isSearching ? onSave : onDismiss}
     >
       <SearchField
         label={t('wildlife.form.species')}

@@ -125,6 +125,15 @@ describe('editing an animal', () => {
     expect(getDraft().wildlifeRecords).toEqual([{ ...INJURED_CRAB, count: 2 }]);
   });
 
+  it('keeps the edit when the sheet is closed', async () => {
+    const { getDraft } = await openCrabRecord();
+
+    pressButton('One more: How many');
+    pressButton('Close');
+
+    expect(getDraft().wildlifeRecords).toEqual([{ ...INJURED_CRAB, count: 2 }]);
+  });
+
   it('drops the outcome of a dead animal', async () => {
     const { getDraft } = await openCrabRecord();
 
