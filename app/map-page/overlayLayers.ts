@@ -78,6 +78,19 @@ export const OVERLAY_LAYERS: LayerSpecification[] = [
       'text-halo-width': 1.5,
     },
   },
+  // Circles take no part in label placement, so an invisible glyph keeps names off each dot.
+  {
+    id: 'siteDotCollisionBox',
+    type: 'symbol',
+    source: 'sites',
+    layout: {
+      'text-field': 'O',
+      'text-font': ['Inter'],
+      'text-size': 9,
+      'text-allow-overlap': true,
+    },
+    paint: { 'text-opacity': 0 },
+  },
   {
     id: 'siteDot',
     type: 'circle',
