@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { Switch } from 'react-native-paper';
 import designTokens from '../config/designTokens.json';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -18,6 +19,7 @@ interface SwitchRowProps {
 /** A card with one switch. Pressing the label toggles it too. */
 export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps): ReactNode {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const thumbColor = designTokens.brandColors.white;
   return (
     <Card isFlush className="flex-row items-center pr-4">
@@ -27,7 +29,7 @@ export function SwitchRow({ icon, label, value, onChange }: SwitchRowProps): Rea
         onPress={() => onChange(!value)}
         className="min-h-14 flex-1 flex-row items-center gap-3 px-4 py-2 active:opacity-60"
       >
-        <Icon icon={icon} color="accent" />
+        {!isCompact && <Icon icon={icon} color="accent" />}
         <AppText variant="heading" className="flex-1">
           {label}
         </AppText>
