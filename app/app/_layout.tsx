@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { Fragment, useEffect, type ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { FONT_ASSETS } from '../src/config/fontAssets';
 import { useAdapters } from '../src/hooks/useAdapters';
 import { useSession } from '../src/hooks/useSession';
@@ -15,6 +16,7 @@ export default function RootLayout(): ReactNode {
   const { status, profile } = useSession();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = status !== 'loading' && (areFontsLoaded || fontError !== null);
+  const wizardAnimation = useReducedMotion() ? 'fade' : 'slide_from_bottom';
   const needsOnboarding = profile?.displayName === '';
 
   useEffect(() => {
@@ -40,7 +42,7 @@ export default function RootLayout(): ReactNode {
           <Stack.Screen
             name="surveys/wizard/[draftId]"
             // The back swipe belongs to the wizard's own stack of steps.
-            options={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+            options={{ animation: wizardAnimation, gestureEnabled: false }}
           />
           <Stack.Screen name="passkeys" />
         </Stack.Protected>
