@@ -6,5 +6,4 @@ export const settingsSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
-export type Appearance = Settings['appearance'];
 export type LanguageSetting = Settings['language'];

@@ -28,6 +28,4 @@ export type Taxon = Schemas['Taxon'];
 export type TaxonGroup = Schemas['TaxonGroup'];
 export type TokenPair = Schemas['TokenPair'];
 export type Units = Schemas['Units'];
-export type WildlifeOutcome = Schemas['WildlifeOutcome'];
 export type WildlifeRecord = Schemas['WildlifeRecord'];
-export type WildlifeStatus = Schemas['WildlifeStatus'];
