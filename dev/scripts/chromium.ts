@@ -28,6 +28,8 @@ export function getChromiumLaunchOptions(): LaunchOptions {
     args: [
       // The map needs WebGL, also on a machine without a GPU.
       '--enable-unsafe-swiftshader',
+      // Phones do not hint fonts, and hinting changes the width of text.
+      '--font-render-hinting=none',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost',
     ],
   };
