@@ -103,6 +103,16 @@ describe('free-text items', () => {
     expect(screen.getByLabelText('What is it?')).toHaveDisplayValue('Umbrella');
   });
 
+  it('keeps a new name when the sheet is closed', async () => {
+    const { getDraft } = await renderForm({ otherItems: [KETTLE] });
+    pressLabel('Rename or remove: Kettle');
+
+    typeText('What is it?', 'Teapot');
+    pressLabel('Close');
+
+    expect(getDraft().debris.otherItems).toEqual([{ ...KETTLE, label: 'Teapot' }]);
+  });
+
   it('renames an item', async () => {
     const { getDraft } = await renderForm({ otherItems: [KETTLE] });
     pressLabel('Rename or remove: Kettle');
