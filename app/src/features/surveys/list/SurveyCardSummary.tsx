@@ -19,7 +19,12 @@ export function SurveyCardSummary({ record }: { record: SurveyRecord }): ReactNo
   const titles = useSurveyTitles(overview, 'weekday');
 
   const title = (
-    <AppText variant="heading" numberOfLines={2} className="shrink">
+    <AppText
+      variant={isCompact ? 'callout' : 'heading'}
+      font="bold"
+      numberOfLines={2}
+      className="shrink"
+    >
       {titles.title}
     </AppText>
   );
