@@ -10,6 +10,8 @@ import { startTestServices, type TestServices } from '../support/testServices';
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 // StatusBar would pass a fake timer's handle to the real clearImmediate, which hangs Node.
 jest.mock('expo-status-bar', () => ({ StatusBar: () => null }));
+// expo-router installs Reanimated's published mock, which lacks this hook.
+jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
 
 function renderApp({ adapters, services }: TestServices, initialUrl: string) {
   function ProvidersWrapper({ children }: PropsWithChildren) {
