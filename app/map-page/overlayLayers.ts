@@ -70,7 +70,7 @@ export const OVERLAY_LAYERS: LayerSpecification[] = [
       'text-font': ['Inter'],
       'text-size': 12,
       'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-      'text-radial-offset': 0.9,
+      'text-radial-offset': 1,
     },
     paint: {
       'text-color': getColor('site'),
@@ -87,6 +87,7 @@ export const OVERLAY_LAYERS: LayerSpecification[] = [
       'text-field': 'O',
       'text-font': ['Inter'],
       'text-size': 9,
+      'text-padding': 0,
       'text-allow-overlap': true,
     },
     paint: { 'text-opacity': 0 },
