@@ -69,7 +69,7 @@ export const OVERLAY_LAYERS: LayerSpecification[] = [
       'text-field': ['get', 'siteName'],
       'text-font': ['Inter'],
       'text-size': 12,
-      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+      'text-variable-anchor': ['top', 'bottom'],
       'text-radial-offset': 1,
     },
     paint: {
