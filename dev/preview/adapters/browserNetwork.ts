@@ -1,8 +1,13 @@
 import type { Connectivity, FileUploader } from '../../../app/src/types/adapters/network';
 import { readStoredBlob } from './browserFileStore';
 
+async function canReachPreviewServer(): Promise<boolean> {
+  return (await fetch('/', { cache: 'no-store' }).catch(() => null)) !== null;
+}
+
 export const browserConnectivity: Connectivity = {
-  isOnline: async () => navigator.onLine,
+  // A computer with no network reports that it is offline, but still reaches its own dev servers.
+  isOnline: async () => navigator.onLine || canReachPreviewServer(),
   addListener(listener) {
     const subscription = new AbortController();
     window.addEventListener('online', () => listener(true), { signal: subscription.signal });
