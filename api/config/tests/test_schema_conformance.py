@@ -35,7 +35,7 @@ DEPENDENT_SURVEY_FIELDS = [
 
 
 @pytest.fixture
-def headers(user):
+def authorization_headers(user):
     create_survey_with_photo(user)
     PasskeyFactory(user=user)
     return {"Authorization": f"Bearer {create_access_token(user)}"}
@@ -48,11 +48,13 @@ def post_and_validate(path, body, headers=None):
 @schema.parametrize()
 # All the cases of one operation share one account.
 @settings(suppress_health_check=list(HealthCheck))
-def test_generated_request_gets_conforming_response(case, headers):
-    case.call_and_validate(headers=headers)
+def test_generated_request_gets_conforming_response(case, authorization_headers):
+    case.call_and_validate(headers=authorization_headers)
 
 
-def test_generated_survey_with_valid_dependent_fields_gets_conforming_response(headers):
+def test_generated_survey_with_valid_dependent_fields_gets_conforming_response(
+    authorization_headers,
+):
     valid_survey = build_survey_request()
     statuses = []
 
@@ -63,7 +65,7 @@ def test_generated_survey_with_valid_dependent_fields_gets_conforming_response(h
     @given(schema["/surveys/{id}"]["PUT"].as_strategy())
     def put_survey(case):
         case.body.update({name: valid_survey[name] for name in DEPENDENT_SURVEY_FIELDS})
-        statuses.append(case.call_and_validate(headers=headers).status_code)
+        statuses.append(case.call_and_validate(headers=authorization_headers).status_code)
 
     put_survey()
 
@@ -76,10 +78,10 @@ def test_email_sign_in_response_conforms():
     assert status == 200
 
 
-def test_passkey_registration_response_conforms(user_client, headers):
+def test_passkey_registration_response_conforms(user_client, authorization_headers):
     credential = SoftwareAuthenticator().create_credential(get_options(user_client, "registration"))
     body = {"ceremony": "registration", "credential": credential}
 
-    status = post_and_validate("/auth/passkey/verify", body, headers)
+    status = post_and_validate("/auth/passkey/verify", body, authorization_headers)
 
     assert status == 200
